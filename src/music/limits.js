@@ -1,0 +1,11 @@
+export const BEATS_PER_BAR = 4;
+export const SIXTEENTH = 0.25;
+export const MAX_CHORDS = 64;
+export const BAR_RANGE = {min: 2, max: 16};
+export const TEMPO_RANGE = {min: 40, max: 240};
+export const DIAL_RANGE = {min: 0, max: 100};
+export const CHORD_BEATS_RANGE = {min: 2, max: 16, step: 2};
+export const MELODY_PITCH_RANGE = {min: 48, max: 84};
+export const VOICINGS = ['spread', 'close', 'open', 'drop2'];
+
+export const clamp = (value, {min, max}) => Math.min(max, Math.max(min, value));

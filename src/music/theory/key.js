@@ -1,0 +1,27 @@
+import {Note} from 'tonal';
+import {MODES} from './modes.js';
+import {withAccidentalSigns} from './pitch.js';
+
+const MOST_ACCIDENTALS = 7;
+
+export const pitchClassName = (pitch, spellFlats) =>
+  (spellFlats ? Note.fromMidi : Note.fromMidiSharps)(pitch + 60).slice(0, -1);
+
+// A key is any record with {tonic, spellFlats, mode}, such as a project.
+// Gives {tonicName: 'Eb', fifths: -3}, where `fifths` is the signature: sharps up, flats down.
+export function spellKey({tonic, spellFlats, mode}) {
+  const spell = flats => {
+    const tonicName = pitchClassName(tonic, flats);
+    return {tonicName, fifths: Note.get(tonicName).coord[0] + MODES[mode].signatureShift};
+  };
+  const asked = spell(spellFlats);
+  return Math.abs(asked.fifths) > MOST_ACCIDENTALS ? spell(!spellFlats) : asked;
+}
+
+export const tonicLabel = key => withAccidentalSigns(spellKey(key).tonicName);
+
+// The spelling that gives the key the shorter signature.
+export function prefersFlats({tonic, mode}) {
+  const signature = spellFlats => spellKey({tonic, mode, spellFlats}).fifths;
+  return Math.abs(signature(true)) <= Math.abs(signature(false)) && signature(true) < 0;
+}

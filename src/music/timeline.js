@@ -1,0 +1,61 @@
+import {Note} from 'tonal';
+import {BEATS_PER_BAR} from './limits.js';
+import {describeChord, spellLoneNote} from './theory/describe.js';
+import {spellKey} from './theory/key.js';
+import {pitchClass} from './theory/pitch.js';
+import {barsNeeded, endBeat} from './time.js';
+
+const CHORD_VELOCITY = 76;
+
+// The octave follows the letter, so MIDI 71 spelled C♭ is C♭5.
+function spelledPitch(midi, name) {
+  const {letter, alt} = Note.get(name);
+  return {midi, step: letter, alter: alt, octave: Math.floor((midi - alt) / 12) - 1};
+}
+
+function spellPitch(key, midi, spelling) {
+  const isThisPitch = name => name && Note.get(name).chroma === pitchClass(midi);
+  const inChord = spelling && [...spelling.tones, spelling.bass].find(isThisPitch);
+  return spelledPitch(midi, inChord ?? spellLoneNote(key, midi));
+}
+
+function spellMelody(key, melody, chords) {
+  let under = 0;
+  return [...melody]
+    .sort((a, b) => a.startBeat - b.startBeat)
+    .map(({pitch, startBeat, durationBeats, velocity}) => {
+      while (under < chords.length && endBeat(chords[under]) <= startBeat) under++;
+      const pitches = [spellPitch(key, pitch, chords[under]?.spelling)];
+      return {startBeat, durationBeats, velocity, pitches};
+    });
+}
+
+// The one spelled form of a project, which feeds sound, staff and files:
+//   {tonicName, mode, fifths, tempo, bars, totalBeats, chords, melody}
+//   an event  {startBeat, durationBeats, velocity, pitches: [{midi, step, alter, octave}]}
+// Chords and melody notes are both events. A chord's pitches ascend from the bass, and it also has
+// its `spelling` (see describeChord). Chords are in the project's order.
+export function buildTimeline(project) {
+  const chords = project.chords.map((chord, index) => {
+    const {spelling} = describeChord(project, chord, project.chords[index + 1]);
+    return {
+      startBeat: chord.startBeat,
+      durationBeats: chord.durationBeats,
+      velocity: CHORD_VELOCITY,
+      pitches: chord.voicedNotes.map(midi => spellPitch(project, midi, spelling)),
+      spelling,
+    };
+  });
+  const melody = spellMelody(project, project.melody ?? [], chords);
+  const bars = barsNeeded([...chords, ...melody]);
+  const {mode, tempo} = project;
+  return {
+    ...spellKey(project),
+    mode,
+    tempo,
+    bars,
+    totalBeats: bars * BEATS_PER_BAR,
+    chords,
+    melody,
+  };
+}
