@@ -1,0 +1,73 @@
+import {pitchClass} from '../theory/pitch.js';
+import {lowestBass} from './bassLine.js';
+import {listShapes} from './shapes.js';
+import {STYLES} from './styles.js';
+
+const OCTAVE = 12;
+const FIFTH = 7;
+const FOURTH = 5;
+const WHOLE_TONE = 2;
+const C3 = 48;
+const G3 = 55;
+const UNPLAYABLE = -1;
+
+// Below C3 nothing is tighter than a fourth, and only a fifth or an octave on the bass rings clear.
+// Seconds blur up to G3.
+function countMud(bass, upper) {
+  let mud = 0;
+  for (let voice = 0, below = bass; below < G3 && voice < upper.length; below = upper[voice++]) {
+    const gap = upper[voice] - below;
+    if (below < C3 && gap < FOURTH) return UNPLAYABLE;
+    if (gap <= WHOLE_TONE) mud++;
+    if (upper[voice] < C3 && gap !== FIFTH && gap !== OCTAVE) mud++;
+  }
+  return mud;
+}
+
+// The outer voices' interval if it is a fifth or an octave of any size, which must not be repeated.
+export function perfectInterval(bass, top) {
+  const interval = (top - bass) % OCTAVE;
+  return interval === 0 || interval === FIFTH ? interval : null;
+}
+
+function placeShapes(styleName, {root, quality}, bass) {
+  const {floor, low, centre, high} = STYLES[styleName];
+  const voicings = [];
+  for (const {notes, flaws} of listShapes(styleName, quality, pitchClass(bass - root))) {
+    const span = notes[notes.length - 1] - notes[0];
+    const first = floor + pitchClass(root + notes[0] - floor);
+    for (let bottom = first; bottom + span <= high; bottom += OCTAVE) {
+      const upper = notes.slice();
+      for (let voice = 0; voice < upper.length; voice++) upper[voice] += bottom - notes[0];
+      const mud = countMud(bass, upper);
+      if (mud === UNPLAYABLE) continue;
+      const top = bottom + span;
+      voicings.push({
+        upper,
+        top,
+        perfect: perfectInterval(bass, top),
+        flaws: flaws + mud + (bottom < low ? 1 : 0),
+        offCentre: Math.abs(bottom + top - 2 * centre),
+      });
+    }
+  }
+  return voicings;
+}
+
+const CACHE_LIMIT = 600;
+const cache = new Map();
+
+// Every playable way to voice {root, quality, bass} in a style:
+//   [{upper: MIDI notes above the bass, top, perfect, flaws, offCentre}]
+// The result is shared, so it must not be changed.
+export function listVoicings(styleName, chord) {
+  const bass = lowestBass(chord);
+  const id = `${styleName} ${chord.root} ${chord.quality} ${bass}`;
+  let voicings = cache.get(id);
+  if (!voicings) {
+    if (cache.size >= CACHE_LIMIT) cache.clear();
+    voicings = placeShapes(styleName, chord, bass);
+    cache.set(id, voicings);
+  }
+  return voicings;
+}

@@ -1,0 +1,56 @@
+import {endBeat} from '../time.js';
+import {openingNeighbour, placeBass} from './bassLine.js';
+import {chooseChain} from './chooseChain.js';
+import {listVoicings, perfectInterval} from './listVoicings.js';
+
+// Covering one note of the tune is worse than all the flaws that a voicing can have.
+const COVERED_NOTE_PENALTY = 16;
+
+// For each chord, the pitches of the tune that sound over it.
+function pitchesOver(chords, melody) {
+  const pitches = chords.map(() => []);
+  let first = 0;
+  for (const note of [...melody].sort((a, b) => a.startBeat - b.startBeat)) {
+    while (first < chords.length && endBeat(chords[first]) <= note.startBeat) first++;
+    const end = endBeat(note);
+    for (let index = first; index < chords.length && chords[index].startBeat < end; index++) {
+      pitches[index].push(note.pitch);
+    }
+  }
+  return pitches;
+}
+
+function penaltyOf({top, flaws}, tune) {
+  let penalty = flaws;
+  for (let index = 0; index < tune.length; index++) {
+    if (tune[index] <= top) penalty += COVERED_NOTE_PENALTY;
+  }
+  return penalty;
+}
+
+function asVoicing([bass, ...upper]) {
+  const top = upper[upper.length - 1];
+  return {upper, top, perfect: perfectInterval(bass, top)};
+}
+
+// Gives new chords with `voicedNotes`, ascending from the bass. A chord needs {root, quality} and
+// may have a `bass`; under a melody it also needs its beats. The first `keep` chords keep the
+// voicings that they have.
+export function voiceChords(chords, {voicing = 'close', melody, keep = 0} = {}) {
+  const voiced = chords.slice(0, keep).map(chord => ({...chord}));
+  const rest = chords.slice(keep);
+  if (rest.length === 0) return voiced;
+
+  const tunes = pitchesOver(rest, melody ?? []);
+  const slots = rest.map((chord, index) => {
+    const voicings = listVoicings(voicing, chord);
+    return {voicings, penalties: voicings.map(choice => penaltyOf(choice, tunes[index]))};
+  });
+  const leadNotes = voiced[keep - 1]?.voicedNotes;
+  let bass = leadNotes ? leadNotes[0] : openingNeighbour(chords);
+  chooseChain(slots, leadNotes && asVoicing(leadNotes)).forEach(({upper}, index) => {
+    bass = placeBass(rest[index], upper, bass);
+    voiced.push({...rest[index], voicedNotes: [bass, ...upper]});
+  });
+  return voiced;
+}
