@@ -7,6 +7,8 @@ export const colors = {
   primarySoft: '#F3E9FD',
   page: '#FFFFFF',
   card: '#FCF9FF',
+  // A control on a page or a card.
+  field: '#F6F1FB',
   line: '#E6DDF0',
   text: '#4F4F4F',
   textMuted: '#6C6875',
@@ -29,7 +31,7 @@ export const fonts = {regular: 'Rubik-Regular', medium: 'Rubik-Medium', symbols:
 
 export const fontSizes = {title: 20, heading: 16, body: 14, caption: 12};
 
-export const space = {gutter: 24, gap: 12, tight: 8};
+export const space = {gutter: 24, phoneGutter: 16, gap: 12, tight: 8};
 
 export const radii = {panel: 24, control: 16, menu: 14};
 

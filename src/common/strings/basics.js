@@ -1,0 +1,33 @@
+export const en = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  retry: 'Retry',
+  rename: 'Rename',
+  duplicate: 'Duplicate',
+  delete: 'Delete',
+  name: 'Name',
+  save: 'Save',
+  nameEmpty: 'Enter a name.',
+  nameTooLong: 'Use {{max}} characters or fewer.',
+  decrease: 'Decrease {{label}}',
+  increase: 'Increase {{label}}',
+  loading: 'Loading',
+};
+
+export const es = {
+  back: 'Atrás',
+  close: 'Cerrar',
+  cancel: 'Cancelar',
+  retry: 'Reintentar',
+  rename: 'Renombrar',
+  duplicate: 'Duplicar',
+  delete: 'Eliminar',
+  name: 'Nombre',
+  save: 'Guardar',
+  nameEmpty: 'Escribe un nombre.',
+  nameTooLong: 'Usa {{max}} caracteres como máximo.',
+  decrease: 'Reducir {{label}}',
+  increase: 'Aumentar {{label}}',
+  loading: 'Cargando',
+};

@@ -1,0 +1,15 @@
+import styled from 'styled-components/native';
+import {Caption} from './Text';
+
+export function Field({label, children, style}) {
+  return (
+    <Frame style={style}>
+      <Caption>{label}</Caption>
+      {children}
+    </Frame>
+  );
+}
+
+const Frame = styled.View`
+  gap: 6px;
+`;

@@ -1,0 +1,41 @@
+import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import styled from 'styled-components/native';
+import {colors} from '~/common/theme';
+import {Fill} from './Layout';
+import {Toasts} from './Toasts';
+
+// Covers the page and holds focus. Escape and Android's back button call `onClose`.
+export function ModalLayer({label, onClose, children}) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}>
+      <GestureHandlerRootView>
+        {children}
+        <Toasts />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+// Dims the page, and keeps its children above the keyboard.
+export function Scrim({onPress, children}) {
+  return (
+    <Dimmed behavior="padding">
+      <Fill>
+        <Pressable style={StyleSheet.absoluteFill} aria-hidden tabIndex={-1} onPress={onPress} />
+        {children}
+      </Fill>
+    </Dimmed>
+  );
+}
+
+const Dimmed = styled(KeyboardAvoidingView)`
+  flex: 1;
+  background-color: ${colors.scrim};
+`;

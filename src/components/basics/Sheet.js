@@ -1,0 +1,95 @@
+import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+
+import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import {colors, radii, space} from '~/common/theme';
+import {useScreenSize} from '~/common/useScreenSize';
+import {IconButton} from './IconButton';
+import {Row} from './Layout';
+import {ModalLayer, Scrim} from './Overlay';
+import {Heading} from './Text';
+
+const SLIDE = {duration: 160};
+
+// A sheet over the page, shown while it is mounted.
+export function Sheet(props) {
+  return (
+    <ModalLayer label={props.title} onClose={props.onClose}>
+      <RouteSheet {...props} />
+    </ModalLayer>
+  );
+}
+
+// The same, for a route that is a transparent modal already. It is `height` high where that fits,
+// and leaves `clearTop` of the screen in sight.
+export function RouteSheet({
+  title,
+  action,
+  height,
+  maxWidth = 640,
+  clearTop = 0,
+  onClose,
+  children,
+}) {
+  const {t} = useTranslation();
+  const {width, gutter} = useScreenSize();
+  const {top, bottom} = useSafeAreaInsets();
+  return (
+    <Scrim onPress={onClose}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        snapPoints={[height + bottom]}
+        topInset={Math.max(top, clearTop)}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        animationConfigs={SLIDE}
+        style={{marginHorizontal: Math.max(0, (width - maxWidth) / 2)}}
+        backgroundComponent={Paper}
+        handleComponent={Handle}
+        onClose={onClose}>
+        <Row style={{paddingHorizontal: gutter, paddingBottom: space.tight}}>
+          <SheetTitle role="heading">{title}</SheetTitle>
+          <IconButton icon={faXmark} label={t('basics.close')} onPress={onClose} />
+          {action}
+        </Row>
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            gap: space.phoneGutter,
+            paddingHorizontal: gutter,
+            paddingBottom: bottom + gutter,
+          }}>
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Scrim>
+  );
+}
+
+// The stock background and handle announce themselves as sliders, in English.
+const Paper = ({style}) => <White style={style} />;
+const Handle = () => <Grip />;
+
+const White = styled.View`
+  border-top-left-radius: ${radii.panel}px;
+  border-top-right-radius: ${radii.panel}px;
+  background-color: ${colors.page};
+`;
+
+const Grip = styled.View`
+  align-self: center;
+  width: 40px;
+  height: 4px;
+  margin: 10px 0 6px;
+  border-radius: 2px;
+  background-color: ${colors.line};
+`;
+
+const SheetTitle = styled(Heading)`
+  flex: 1;
+`;

@@ -1,0 +1,23 @@
+import styled from 'styled-components/native';
+import {colors, fonts, fontSizes, radii, sizes, space} from '~/common/theme';
+import {Field} from './Field';
+import {ErrorText} from './Text';
+
+export function TextField({label, error, ...rest}) {
+  return (
+    <Field label={label}>
+      <Input aria-label={label} autoCorrect={false} returnKeyType="done" {...rest} />
+      {error ? <ErrorText role="alert">{error}</ErrorText> : null}
+    </Field>
+  );
+}
+
+const Input = styled.TextInput`
+  min-height: ${sizes.play}px;
+  padding: 0 ${space.phoneGutter}px;
+  border-radius: ${radii.control}px;
+  background-color: ${colors.field};
+  font-family: ${fonts.regular};
+  font-size: ${fontSizes.heading}px;
+  color: ${colors.text};
+`;
