@@ -57,7 +57,7 @@ export const en = {
 
 export const es = {
   tonic: 'Tónica',
-  spelling: 'Alteraciones',
+  spelling: 'Grafía',
   sharps: 'Sostenidos',
   flats: 'Bemoles',
   mode: 'Modo',

@@ -1,0 +1,20 @@
+import {useState} from 'react';
+
+function createLock() {
+  let isLocked = false;
+  const holdStill = event => isLocked && event.cancelable && event.preventDefault();
+  return {
+    ref(element) {
+      element?.addEventListener('touchmove', holdStill, {passive: false});
+    },
+    lock() {
+      isLocked = true;
+    },
+    unlock() {
+      isLocked = false;
+    },
+  };
+}
+
+// Stops the browser from scrolling under a drag that starts inside the view given `ref`.
+export const useScrollLock = () => useState(createLock)[0];

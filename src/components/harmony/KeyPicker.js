@@ -1,0 +1,68 @@
+import {memo, useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+import {space} from '~/common/theme';
+import {pitchClassName} from '~/music/theory/key';
+import {MODE_NAMES} from '~/music/theory/modes';
+import {PITCH_CLASSES, withAccidentalSigns} from '~/music/theory/pitch';
+import {Choice} from '../basics/Choice';
+import {Column} from '../basics/Layout';
+
+// `onChange` gets the changed one of {tonic, spellFlats, mode}.
+export const KeyPicker = ({value: {tonic, spellFlats, mode}, onChange}) => (
+  <Pickers {...{tonic, spellFlats, mode, onChange}} />
+);
+
+const Pickers = memo(function Pickers({tonic, spellFlats, mode, onChange}) {
+  const {t} = useTranslation();
+  const pickTonic = useCallback(picked => onChange({tonic: picked}), [onChange]);
+  const pickSpelling = useCallback(picked => onChange({spellFlats: picked}), [onChange]);
+  const pickMode = useCallback(picked => onChange({mode: picked}), [onChange]);
+  return (
+    <Column>
+      <TonicRow>
+        <Tonics
+          symbols
+          label={t('music.tonic')}
+          columns={6}
+          options={PITCH_CLASSES.map(pitch => ({
+            value: pitch,
+            text: withAccidentalSigns(pitchClassName(pitch, spellFlats)),
+          }))}
+          value={tonic}
+          onChange={pickTonic}
+        />
+        <Spellings
+          symbols
+          label={t('music.spelling')}
+          columns={1}
+          options={[
+            {value: false, text: '♯', label: t('music.sharps')},
+            {value: true, text: '♭', label: t('music.flats')},
+          ]}
+          value={spellFlats}
+          onChange={pickSpelling}
+        />
+      </TonicRow>
+      <Choice
+        label={t('music.mode')}
+        options={MODE_NAMES.map(name => ({value: name, text: t(`music.modes.${name}`)}))}
+        value={mode}
+        onChange={pickMode}
+      />
+    </Column>
+  );
+});
+
+const TonicRow = styled.View`
+  flex-direction: row;
+  gap: ${space.gap}px;
+`;
+
+const Tonics = styled(Choice)`
+  flex: 1;
+`;
+
+const Spellings = styled(Choice)`
+  width: 50px;
+`;

@@ -1,0 +1,10 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {VOICINGS} from '~/music/limits';
+import {Choice} from '../basics/Choice';
+
+export const VoicingChoice = memo(function VoicingChoice(props) {
+  const {t} = useTranslation();
+  const options = VOICINGS.map(name => ({value: name, text: t(`music.voicings.${name}`)}));
+  return <Choice label={t('music.voicing')} options={options} {...props} />;
+});
