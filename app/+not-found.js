@@ -1,0 +1,1 @@
+export {ToLibrary as default} from '~/pages/root/ToLibrary';
