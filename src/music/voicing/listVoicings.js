@@ -9,19 +9,19 @@ const FOURTH = 5;
 const WHOLE_TONE = 2;
 const C3 = 48;
 const G3 = 55;
-const UNPLAYABLE = -1;
 
-// Below C3 nothing is tighter than a fourth, and only a fifth or an octave on the bass rings clear.
-// Seconds blur up to G3.
-function countMud(bass, upper) {
-  let mud = 0;
-  for (let voice = 0, below = bass; below < G3 && voice < upper.length; below = upper[voice++]) {
-    const gap = upper[voice] - below;
-    if (below < C3 && gap < FOURTH) return UNPLAYABLE;
-    if (gap <= WHOLE_TONE) mud++;
-    if (upper[voice] < C3 && gap !== FIFTH && gap !== OCTAVE) mud++;
+// Below C3 nothing is tighter than a fourth, and only a fifth on the bass rings clear.
+function isMuddy(bass, upper) {
+  if (upper[0] >= C3) return upper[0] - bass < FOURTH;
+  return upper[0] - bass !== FIFTH || upper[1] - upper[0] < FOURTH;
+}
+
+function countLowSeconds(upper) {
+  let count = 0;
+  for (let voice = 1; upper[voice - 1] < G3 && voice < upper.length; voice++) {
+    if (upper[voice] - upper[voice - 1] <= WHOLE_TONE) count++;
   }
-  return mud;
+  return count;
 }
 
 // The outer voices' interval if it is a fifth or an octave of any size, which must not be repeated.
@@ -39,14 +39,13 @@ function placeShapes(styleName, {root, quality}, bass) {
     for (let bottom = first; bottom + span <= high; bottom += OCTAVE) {
       const upper = notes.slice();
       for (let voice = 0; voice < upper.length; voice++) upper[voice] += bottom - notes[0];
-      const mud = countMud(bass, upper);
-      if (mud === UNPLAYABLE) continue;
+      if (isMuddy(bass, upper)) continue;
       const top = bottom + span;
       voicings.push({
         upper,
         top,
         perfect: perfectInterval(bass, top),
-        flaws: flaws + mud + (bottom < low ? 1 : 0),
+        flaws: flaws + countLowSeconds(upper) + (bottom < low ? 1 : 0),
         offCentre: Math.abs(bottom + top - 2 * centre),
       });
     }

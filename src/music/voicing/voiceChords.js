@@ -3,10 +3,12 @@ import {openingNeighbour, placeBass} from './bassLine.js';
 import {chooseChain} from './chooseChain.js';
 import {listVoicings, perfectInterval} from './listVoicings.js';
 
-// Covering one note of the tune is worse than all the flaws that a voicing can have.
-const COVERED_NOTE_PENALTY = 16;
+// Covering one note of the tune is worse than all the flaws that a voicing can have. Where it cannot
+// be helped, each minor third of overshoot counts as one more flaw.
+const COVERED_NOTE_PENALTY = 32;
+const OVERSHOOT_PER_FLAW = 3;
 
-// For each chord, the pitches of the tune that sound over it.
+// For each chord, the pitches of the tune that sound over it, ascending.
 function pitchesOver(chords, melody) {
   const pitches = chords.map(() => []);
   let first = 0;
@@ -17,15 +19,15 @@ function pitchesOver(chords, melody) {
       pitches[index].push(note.pitch);
     }
   }
-  return pitches;
+  return pitches.map(tune => tune.sort((a, b) => a - b));
 }
 
 function penaltyOf({top, flaws}, tune) {
-  let penalty = flaws;
-  for (let index = 0; index < tune.length; index++) {
-    if (tune[index] <= top) penalty += COVERED_NOTE_PENALTY;
-  }
-  return penalty;
+  let covered = 0;
+  while (covered < tune.length && tune[covered] <= top) covered++;
+  if (covered === 0) return flaws;
+  const overshoot = Math.floor((top - tune[0]) / OVERSHOOT_PER_FLAW);
+  return flaws + covered * COVERED_NOTE_PENALTY + overshoot;
 }
 
 function asVoicing([bass, ...upper]) {
