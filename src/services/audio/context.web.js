@@ -1,0 +1,5 @@
+export const createContext = sampleRate => new AudioContext({sampleRate});
+
+export function setEndedHandler(source, handler) {
+  source.onended = handler;
+}

@@ -1,0 +1,16 @@
+import i18next from 'i18next';
+import {showToast} from '~/common/toast';
+
+let hasTold = false;
+
+// One toast for each spell of failure, however many taps and pages it lasts.
+export function reportOutputFailure(error) {
+  if (hasTold) return;
+  hasTold = true;
+  console.warn('Audio output failed:', error);
+  showToast(i18next.t('audio.failed'), i18next.t('audio.failedDetail'));
+}
+
+export function reportOutputWorking() {
+  hasTold = false;
+}

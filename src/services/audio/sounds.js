@@ -1,0 +1,4 @@
+export const SOUNDS = ['piano', 'pad', 'electricPiano'];
+
+// The metronome's wood block, which plays like any other sound.
+export const CLICK = 'click';
