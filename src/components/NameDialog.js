@@ -1,0 +1,35 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {MAX_NAME_LENGTH, nameProblem} from '~/common/names';
+import {Button} from './basics/Button';
+import {Dialog} from './basics/Dialog';
+import {TextField} from './basics/TextField';
+
+// Shown while it is mounted. `onSave` gets a trimmed, valid name, and should close it.
+export function NameDialog({name, onSave, onCancel}) {
+  const {t} = useTranslation();
+  const [text, setText] = useState(name);
+  const [wasRefused, setRefused] = useState(false);
+  const problem = nameProblem(text);
+  // An empty field is a normal stage of retyping, so it is an error only after Save.
+  const showsProblem = problem && (wasRefused || problem !== 'nameEmpty');
+  const save = () => (problem ? setRefused(true) : onSave(text.trim()));
+
+  return (
+    <Dialog
+      title={t('library.renameTitle')}
+      action={<Button label={t('basics.save')} onPress={save} />}
+      onCancel={onCancel}>
+      <TextField
+        label={t('basics.name')}
+        value={text}
+        error={showsProblem && t(`basics.${problem}`, {max: MAX_NAME_LENGTH})}
+        autoFocus
+        selectTextOnFocus
+        submitBehavior="submit"
+        onChangeText={setText}
+        onSubmitEditing={save}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,63 @@
+import {router, useIsFocused} from 'expo-router';
+import {useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {showToast} from '~/common/toast';
+import {deleteProject, duplicateProject, loadLibrary, selectLibraryStatus} from '~/redux/library';
+import {selectRows} from '~/redux/libraryState';
+import {renameProject} from '~/redux/projects';
+
+// The Library stays mounted under the Editor, where following each edit would only slow it down.
+// Gives null until the page has first been in front.
+function useRowsWhileInFront() {
+  const isFocused = useIsFocused();
+  const current = useSelector(state => (isFocused ? selectRows(state) : null));
+  const [shown, setShown] = useState(current);
+  if (current && current !== shown) setShown(current);
+  return shown;
+}
+
+const START = {
+  newProgression: () => router.navigate('/generator'),
+  newHarmonization: () => router.navigate('/melody'),
+  openSettings: () => router.navigate('/settings'),
+};
+
+export function useLibrary() {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const status = useSelector(selectLibraryStatus);
+  const rows = useRowsWhileInFront();
+  // {} at rest, {renaming: row} or {deleting: row} in a dialog, {failure} after storage refused.
+  const [{renaming, deleting, failure}, setStage] = useState({});
+
+  // A toast shown any sooner would belong to the dialog, and close with it.
+  useEffect(() => {
+    if (failure) showToast(failure.text, failure.detail);
+  }, [failure]);
+
+  const actions = useMemo(() => {
+    function attempt(thunk, failureKey) {
+      setStage({});
+      dispatch(thunk).catch(() =>
+        setStage({failure: {text: t(failureKey), detail: t('library.nothingChanged')}}),
+      );
+    }
+    return {
+      ...START,
+      open({id, kind, chordCount}) {
+        const isBareTune = kind === 'harmonization' && chordCount === 0;
+        router.navigate({pathname: isBareTune ? '/melody' : '/editor', params: {id}});
+      },
+      askToRename: row => setStage({renaming: row}),
+      askToDelete: row => setStage({deleting: row}),
+      cancel: () => setStage({}),
+      rename: (row, name) => attempt(renameProject(row.id, name), 'library.renameFailed'),
+      duplicate: row => attempt(duplicateProject(row.id), 'library.duplicateFailed'),
+      remove: row => attempt(deleteProject(row.id), 'library.deleteFailed'),
+      retry: () => dispatch(loadLibrary()),
+    };
+  }, [dispatch, t]);
+
+  return {status, rows, renaming, deleting, actions};
+}

@@ -1,0 +1,44 @@
+import {useCallback, useEffect, useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, useWindowDimensions} from 'react-native';
+import {createDateFormatter} from './formatDate';
+import {ProjectRow, rowHeight} from './ProjectRow';
+
+const keyOf = row => row.id;
+
+export function ProjectList({rows, actions}) {
+  const {i18n} = useTranslation();
+  const height = rowHeight(useWindowDimensions().fontScale);
+  const formatDate = useMemo(() => createDateFormatter(i18n.language), [i18n.language]);
+
+  // A project that was just made, renamed or edited moves to the top, so follow it there.
+  const list = useRef(null);
+  const newest = rows[0].updatedAt;
+  useEffect(() => {
+    list.current.scrollToOffset({offset: 0, animated: false});
+  }, [newest]);
+
+  const renderRow = useCallback(
+    ({item}) => (
+      <ProjectRow
+        row={item}
+        date={item.updatedAt ? formatDate(new Date(item.updatedAt), new Date()) : ''}
+        height={height}
+        actions={actions}
+      />
+    ),
+    [actions, formatDate, height],
+  );
+
+  return (
+    <FlatList
+      ref={list}
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      getItemLayout={(data, index) => ({length: height, offset: height * index, index})}
+      initialNumToRender={14}
+      windowSize={7}
+    />
+  );
+}
