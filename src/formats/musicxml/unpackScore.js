@@ -1,0 +1,107 @@
+import {Unzip, UnzipInflate, unzipSync, ZipPassThrough} from 'fflate';
+import {asStretch, decodeText, hasMark} from '../reading.js';
+import {damaged, Refusal} from '../refusal.js';
+import {scanXml} from './scanXml.js';
+import {attribute} from './xmlText.js';
+
+const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
+const CONTAINER = 'META-INF/container.xml';
+const SCORE_NAME = /\.(musicxml|xml)$/i;
+const SIDE_FILE = /(^|\/)(META-INF\/|__MACOSX\/|\.)/;
+
+// Deflate expands a thousandfold at most, so a small piece bounds both a step and an overshoot.
+const BYTES_PER_STEP = 1024;
+
+export const isZip = bytes => hasMark(bytes, 0, 'PK\x03\x04');
+
+function unzipping(work) {
+  try {
+    work();
+  } catch (cause) {
+    throw cause instanceof Refusal ? cause : damaged('The archive cannot be unpacked', {cause});
+  }
+}
+
+// The size that each entry claims, by name. Nothing is unpacked.
+function listEntries(zip) {
+  const sizes = new Map();
+  let total = 0;
+  let count = 0;
+  const filter = ({name, originalSize}) => {
+    sizes.set(name, originalSize);
+    total += originalSize;
+    if (total > MAX_UNPACKED_BYTES) throw new Refusal('tooLarge', 'It would unpack past 50 MB');
+    if (++count > zip.length / 46) throw damaged('The archive lists more than it can hold');
+    return false;
+  };
+  unzipping(() => unzipSync(zip, {filter}));
+  return sizes;
+}
+
+// fflate neither checks an entry's CRC nor tells it, and a flipped bit can unpack to other notes.
+// So the CRC of what came out must be found in the archive.
+function recordsChecksum(zip, crc) {
+  const mark = String.fromCharCode(...[0, 8, 16, 24].map(shift => (crc >>> shift) & 0xff));
+  for (let at = zip.length; at > 0;) {
+    at = zip.lastIndexOf(crc & 0xff, at - 1);
+    if (hasMark(zip, at, mark)) return true;
+  }
+  return false;
+}
+
+// Streams one entry out, and stops as soon as it outgrows the size that it claimed.
+function* unpackEntry(zip, name, size) {
+  const content = new Uint8Array(size);
+  const checksum = Object.assign(new ZipPassThrough(name), {ondata() {}});
+  let filled = 0;
+  let isComplete = false;
+  const unzip = new Unzip(entry => {
+    if (entry.name !== name || isComplete) return;
+    entry.ondata = (error, piece, isLast) => {
+      if (error) throw error;
+      if (filled + piece.length > size) throw damaged('An entry is larger than it claims');
+      content.set(piece, filled);
+      checksum.push(piece, isLast);
+      filled += piece.length;
+      isComplete = isLast;
+    };
+    entry.start();
+  });
+  unzip.register(UnzipInflate);
+  for (let at = 0; at < zip.length && !isComplete; at += BYTES_PER_STEP) {
+    const end = at + BYTES_PER_STEP;
+    unzipping(() => unzip.push(zip.subarray(at, end), end >= zip.length));
+    yield at / zip.length;
+  }
+  if (!isComplete || filled < size || !recordsChecksum(zip, checksum.crc)) {
+    throw damaged('An entry does not match its size or checksum');
+  }
+  return content;
+}
+
+// The scores that the container names. It may also name a PDF or a recording.
+function* readContainer(zip, size) {
+  const xml = decodeText(yield* asStretch(unpackEntry(zip, CONTAINER, size), 0, 0.5));
+  const paths = [];
+  const open = tag => {
+    const type = attribute(tag, 'media-type');
+    if (!type || type.includes('xml')) paths.push(attribute(tag, 'full-path'));
+  };
+  yield* asStretch(scanXml(xml, ['container'], {rootfile: {open}}), 0.5, 1);
+  return paths;
+}
+
+// The bytes of the score in an .mxl archive. Without a container that names it (a zipped folder,
+// or a name in another encoding), it is the first XML file.
+export function* unpackScore(zip) {
+  const sizes = listEntries(zip);
+  const named = sizes.has(CONTAINER)
+    ? yield* asStretch(readContainer(zip, sizes.get(CONTAINER)), 0, 0.1)
+    : [];
+  const name =
+    named.find(path => sizes.has(path)) ??
+    [...sizes.keys()].find(path => SCORE_NAME.test(path) && !SIDE_FILE.test(path));
+  if (name) return yield* asStretch(unpackEntry(zip, name, sizes.get(name)), 0.1, 1);
+  if (named.length > 0) throw damaged('The archive lacks the score that it names');
+  throw new Refusal('notMusic', 'The archive holds no score');
+}
