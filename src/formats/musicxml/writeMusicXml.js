@@ -11,8 +11,10 @@ const PROLOGUE = `<?xml version="1.0" encoding="UTF-8"?>
 const MODE_WORDS = {ionian: 'major', aeolian: 'minor', harmonicMinor: 'minor'};
 const CLEFS = {treble: {sign: 'G', line: 2}, bass: {sign: 'F', line: 4}};
 const GRAND_PIANO = 1;
+const BARS_PER_LINE = 4;
 
 const BACK_ONE_BAR = element('backup', element('duration', toDivisions(BEATS_PER_BAR)));
+const NEW_LINE = element('print', '', 'new-system="yes"');
 const FINAL_BARLINE = element('barline', element('bar-style', 'light-heavy'), 'location="right"');
 
 // A part is {name, staves: [{clef, events}]}, from the top of the page down.
@@ -75,6 +77,12 @@ function writePart({staves}, partIndex, score) {
   if (isTop) measures[0].unshift(writeTempo(score.tempo));
   measures[0].unshift(writeAttributes(score, staves));
   measures[measures.length - 1].push(FINAL_BARLINE);
+  // Left to itself, an editor packs bars of chords so tightly that their symbols collide.
+  if (isTop && lower) {
+    for (let bar = BARS_PER_LINE; bar < score.bars; bar += BARS_PER_LINE) {
+      measures[bar].unshift(NEW_LINE);
+    }
+  }
   return block(
     'part',
     measures.map((lines, index) => block('measure', lines, `number="${index + 1}"`)),
