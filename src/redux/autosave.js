@@ -3,7 +3,7 @@ import {showToast} from '~/common/toast';
 import {addProject} from './newProject';
 import {projectRead, projectsClosed, saveEnded} from './projectActions';
 import {isUnsaved, selectOpen, selectOpenProjects} from './projectsState';
-import {selectSettingsSaveFailed, writeSettings} from './settings';
+import {changeSettings, selectSettingsSaveFailed, writeSettings} from './settings';
 
 const AUTOSAVE_MS = 1000;
 // Enough for a project to keep its undo steps between one page and the next.
@@ -37,7 +37,7 @@ function writeProject({project}) {
       latest = copy ?? project;
       dispatch(saveEnded({project: latest, ...(await projectStore.write(latest))}));
     } catch {
-      // A browser that blocks storage refuses even the look at what is there.
+      // The project failed its checks, or the browser blocks storage altogether.
       dispatch(saveEnded({project: latest, failed: true}));
     }
   };
@@ -80,3 +80,9 @@ export function flushSaves() {
     await inTurn(projectStore.catchUpIndex);
   };
 }
+
+export const saveSettingsOnChange = store => next => action => {
+  const result = next(action);
+  if (changeSettings.match(action)) store.dispatch(saveNow());
+  return result;
+};

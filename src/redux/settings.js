@@ -26,6 +26,8 @@ const {reducer, actions} = createSlice({
 });
 
 export const settingsReducer = reducer;
+// Takes a patch, which the store then saves at once.
+export const changeSettings = actions.changed;
 
 export const selectSettings = state => state.settings.values;
 export const selectSettingsSaveFailed = state => state.settings.saveFailed;
@@ -45,12 +47,5 @@ export function writeSettings() {
       () => dispatch(actions.saved(unsaved)),
       () => dispatch(actions.saveFailed()),
     );
-  };
-}
-
-export function changeSettings(patch) {
-  return (dispatch, getState, {inTurn}) => {
-    dispatch(actions.changed(patch));
-    return inTurn(() => dispatch(writeSettings()));
   };
 }

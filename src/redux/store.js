@@ -4,7 +4,7 @@ import {deviceStorage} from '~/services/storage/deviceStorage';
 import {createProjectStore} from '~/services/storage/projectStore';
 import {createQueue} from '~/services/storage/queue';
 import {createSettingsStore} from '~/services/storage/settingsStore';
-import {flushSaves, selectSaveFailed} from './autosave';
+import {flushSaves, saveSettingsOnChange, selectSaveFailed} from './autosave';
 import {generatorReducer} from './generator';
 import {followOtherTab} from './library';
 import {libraryReducer} from './libraryState';
@@ -30,7 +30,9 @@ export function createAppStore({storage = deviceStorage} = {}) {
     },
     // The two checks would walk the whole library and every undo step on each edit.
     middleware: getDefault =>
-      getDefault({thunk: {extraArgument}, immutableCheck: false, serializableCheck: false}),
+      getDefault({thunk: {extraArgument}, immutableCheck: false, serializableCheck: false}).concat(
+        saveSettingsOnChange,
+      ),
     devTools: false,
   });
 

@@ -72,8 +72,10 @@ const isProject = shaped({
 });
 
 // What follows from an event's place in the record is left out. JSON skips `undefined`.
-export const encodeProject = project =>
-  JSON.stringify({
+export function encodeProject(project) {
+  // A bug elsewhere must show as a failed save, not replace a good record with an unreadable one.
+  if (!isProject(project)) throw new Error(`Project ${project.id} could not be read back`);
+  return JSON.stringify({
     version: FORMAT_VERSION,
     ...project,
     chords: project.chords.map(chord => ({
@@ -84,6 +86,7 @@ export const encodeProject = project =>
     })),
     melody: project.melody.map(note => ({...note, projectId: undefined})),
   });
+}
 
 // Gives a reading: {id, text} with either `project` or `problem`: 'missing' | 'damaged' | 'newer'.
 // An unreadable one has its `name`, if that much can be made out.
