@@ -1,0 +1,100 @@
+import {halfCadenceWeight, isCadenceChord, isDominant, isHome, isSubmediant} from './cadences.js';
+import {planPhrases} from './phrases.js';
+
+const DRAWS = 64;
+const SEESAW = 0.25;
+
+// Weights for a phrase's last chord and the one before it.
+const ENDINGS = {
+  half: [halfCadenceWeight],
+  deceptive: [isSubmediant, isDominant],
+  final: [isHome, isCadenceChord],
+};
+
+// reach[n][chord] is the chance of making the ending from that chord, n slots before the last.
+// Weighting each step by it steers the walk there, with no dead ends and no retries.
+function reachTable({vocabulary, chords, chance, exits}, ending, length) {
+  const reach = [];
+  for (let left = 0; left < length; left++) {
+    const row = new Float64Array(vocabulary.length);
+    const ahead = reach[left - 1];
+    for (const chord of chords) {
+      const allowed = left < ending.length ? Number(ending[left](chord)) : 1;
+      if (allowed === 0) continue;
+      let onward = ahead ? 0 : 1;
+      if (ahead) {
+        const open = exits[chord.index];
+        const chances = chance[chord.index];
+        for (let exit = 0; exit < open.length; exit++)
+          onward += chances[open[exit]] * ahead[open[exit]];
+      }
+      row[chord.index] = allowed * onward;
+    }
+    reach.push(row);
+  }
+  return reach;
+}
+
+function createWalker(chain, longestPhrase, random) {
+  const {vocabulary, chance, exits, rate} = chain;
+  const tables = {};
+  const reachOf = ending => (tables[ending] ??= reachTable(chain, ENDINGS[ending], longestPhrase));
+  const homes = chain.chords.filter(isHome).map(chord => chord.index);
+  const roots = vocabulary.map(chord => chord.semitones);
+  const running = new Float64Array(vocabulary.length);
+
+  // Undefined if no chord leads to the ending from here.
+  function step(walk, reach) {
+    const from = walk[walk.length - 1];
+    const open = from ? exits[from.index] : homes;
+    const chances = from ? chance[from.index] : rate;
+    const justLeft = walk[walk.length - 2]?.semitones;
+    let total = 0;
+    for (let exit = 0; exit < open.length; exit++) {
+      const to = open[exit];
+      total += chances[to] * reach[to] * (roots[to] === justLeft ? SEESAW : 1);
+      running[exit] = total;
+    }
+    if (total === 0) return undefined;
+    const drawn = random() * total;
+    let exit = 0;
+    while (running[exit] < drawn) exit++;
+    return vocabulary[open[exit]];
+  }
+
+  function addPhrase(walk, {length, ending, restates, kept}) {
+    const reach = reachOf(ending);
+    let isEchoing = restates >= 0;
+    for (let slot = 0; slot < length; slot++) {
+      const ahead = reach[length - 1 - slot];
+      const echo = isEchoing && slot < kept ? walk[restates + slot].index : -1;
+      isEchoing = echo >= 0 && chance[walk[walk.length - 1].index][echo] * ahead[echo] > 0;
+      const chord = isEchoing ? vocabulary[echo] : step(walk, ahead);
+      if (!chord) return false;
+      walk.push(chord);
+    }
+    return true;
+  }
+
+  // A mode with no V or no submediant has no deceptive cadence.
+  return phrases => {
+    const walk = [];
+    const isWhole = phrases.every(
+      phrase =>
+        addPhrase(walk, phrase) ||
+        (phrase.ending === 'deceptive' && addPhrase(walk, {...phrase, ending: 'half'})),
+    );
+    return isWhole ? walk : undefined;
+  };
+}
+
+// Draws different progressions, phrase by phrase. Five slots or more always allow `atLeast`.
+export function drawLongWalks(chain, lengths, atLeast, random) {
+  const walkThrough = createWalker(chain, Math.max(...lengths), random);
+  const walks = new Map();
+  for (let draw = 0; draw < DRAWS || walks.size < atLeast; draw++) {
+    const walk = walkThrough(planPhrases(lengths, random));
+    if (walk) walks.set(String.fromCharCode(...walk.map(chord => chord.index)), walk);
+  }
+  return [...walks.values()];
+}
