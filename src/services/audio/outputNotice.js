@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import {i18n} from '~/common/i18n';
 import {showToast} from '~/common/toast';
 
 let hasTold = false;
@@ -8,7 +8,7 @@ export function reportOutputFailure(error) {
   if (hasTold) return;
   hasTold = true;
   console.warn('Audio output failed:', error);
-  showToast(i18next.t('audio.failed'), i18next.t('audio.failedDetail'));
+  showToast(i18n.t('audio.failed'), i18n.t('audio.failedDetail'));
 }
 
 export function reportOutputWorking() {
