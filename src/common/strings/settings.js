@@ -1,3 +1,41 @@
-export const en = {};
+export const en = {
+  title: 'Settings',
+  general: 'Sound and display',
+  sound: 'Sound',
+  sounds: {piano: 'Piano', pad: 'Pad', electricPiano: 'Electric piano'},
+  symbolStyle: 'Symbol style',
+  language: 'Language',
+  deviceLanguage: 'Automatic',
+  defaults: 'Where the Generator starts',
+  defaultVoicing: 'Default voicing',
+  defaultLength: 'Default length',
+  licenses: 'Licences',
+  uses: {
+    text: 'Text font',
+    symbols: 'Chord symbol font',
+    notation: 'Notation signs',
+    samples: 'Instrument samples',
+    icons: 'Icons',
+  },
+};
 
-export const es = {};
+export const es = {
+  title: 'Ajustes',
+  general: 'Sonido y pantalla',
+  sound: 'Sonido',
+  sounds: {piano: 'Piano', pad: 'Pad', electricPiano: 'Piano eléctrico'},
+  symbolStyle: 'Estilo de cifrado',
+  language: 'Idioma',
+  deviceLanguage: 'Automático',
+  defaults: 'Valores iniciales del Generador',
+  defaultVoicing: 'Disposición predeterminada',
+  defaultLength: 'Duración predeterminada',
+  licenses: 'Licencias',
+  uses: {
+    text: 'Fuente del texto',
+    symbols: 'Fuente del cifrado',
+    notation: 'Signos de notación',
+    samples: 'Muestras de instrumentos',
+    icons: 'Iconos',
+  },
+};
