@@ -51,14 +51,11 @@ execFileSync('mscore3', ['-r', '110', '-T', '10', '-j', file('jobs', 'json')], {
   stdio: 'pipe',
 });
 
-// MuseScore lifts each note a little early, by a share of its last written value, so an end counts
-// as the same if it is early by no more than that.
-const MOST_EARLY_TICKS = SIXTEENTH_TICKS;
-
+// MuseScore lifts each note a little early, so ends are rounded up to the grid.
 function summary(bytes) {
   const {tempo, tracks} = readMidiBack(bytes);
   const notes = tracks.flatMap(track => track.notes);
-  const endOf = ({end}) => Math.ceil(end / MOST_EARLY_TICKS) * MOST_EARLY_TICKS;
+  const endOf = ({end}) => Math.ceil(end / SIXTEENTH_TICKS) * SIXTEENTH_TICKS;
   return {tempo, notes: notes.map(note => `${note.start} ${note.pitch} ${endOf(note)}`).sort()};
 }
 

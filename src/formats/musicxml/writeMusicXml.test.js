@@ -129,6 +129,12 @@ test('makes one voice of a melody that is unsorted, overlapping and off the grid
   );
 });
 
+test('prints an accidental once in a bar, and cancels it', () => {
+  const melody = [78, 78, 77, 76].map((pitch, beat) => note(pitch, beat, 1));
+  const signs = notesIn(exported({melody}).parts[0]).map(each => each.one('accidental')?.text);
+  expect(signs).toEqual(['sharp', undefined, 'natural', undefined]);
+});
+
 test('beams short notes within a beat', () => {
   const {parts} = exported({melody: [note(72, 0, 0.75), note(74, 0.75, 0.25)]});
   const beams = notesIn(parts[0]).map(each => each.all('beam').map(beam => beam.text));

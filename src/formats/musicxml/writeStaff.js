@@ -1,5 +1,6 @@
 import {BEATS_PER_BAR, SIXTEENTH} from '../../music/limits.js';
 import {beamGroups, beamJoints} from '../../music/notation/beams.js';
+import {chooseAccidentals} from '../../music/notation/chooseAccidentals.js';
 import {splitIntoBars} from '../../music/notation/splitIntoBars.js';
 import {endBeat} from '../../music/time.js';
 import {element} from './writeElement.js';
@@ -9,6 +10,7 @@ export const toDivisions = beats => Math.round(beats / SIXTEENTH);
 
 // Notation editors keep four voices for each staff.
 const VOICES_PER_STAFF = 4;
+const ACCIDENTALS = {'-2': 'flat-flat', '-1': 'flat', 0: 'natural', 1: 'sharp', 2: 'double-sharp'};
 
 function beamsByPiece(bar) {
   const beams = new Map();
@@ -32,7 +34,7 @@ const writePitch = ({step, alter, octave}) =>
   );
 
 // One line for a rest, or one for each pitch.
-function writePiece(piece, staffNumber, beams = '') {
+function writePiece(piece, staffNumber, accidentals, beams = '') {
   const duration = element('duration', toDivisions(piece.durationBeats));
   const voice = element('voice', (staffNumber - 1) * VOICES_PER_STAFF + 1);
   const value = element('type', piece.type) + element('dot').repeat(piece.dots);
@@ -46,24 +48,27 @@ function writePiece(piece, staffNumber, beams = '') {
   const notations = piece.tiedFrom || piece.tiedTo ? element('notations', ties('tied', piece)) : '';
   return piece.event.pitches.map((pitch, index) => {
     const [joined, beam] = index === 0 ? ['', beams] : [element('chord'), ''];
-    return element('note', joined + writePitch(pitch) + timing + staff + beam + notations);
+    const sign = ACCIDENTALS[accidentals[index]];
+    const look = (sign ? element('accidental', sign) : '') + staff + beam + notations;
+    return element('note', joined + writePitch(pitch) + timing + look);
   });
 }
 
 // One voice on one staff, as lines of markup for each bar. `symbols` are the chords whose symbols
 // stand above this staff.
-export function writeStaff({events, staffNumber, symbols = []}, {bars, symbolStyle}) {
+export function writeStaff({events, staffNumber, symbols = []}, {bars, fifths, symbolStyle}) {
   let nextSymbol = 0;
   return splitIntoBars(events, bars).map(bar => {
     const beams = beamsByPiece(bar);
+    const accidentals = chooseAccidentals(bar, fifths);
     const lines = [];
-    for (const piece of bar) {
+    bar.forEach((piece, index) => {
       while (nextSymbol < symbols.length && symbols[nextSymbol].startBeat < endBeat(piece)) {
         const {spelling, startBeat} = symbols[nextSymbol++];
         lines.push(writeHarmony(spelling, symbolStyle, toDivisions(startBeat - piece.startBeat)));
       }
-      lines.push(...writePiece(piece, staffNumber, beams.get(piece)));
-    }
+      lines.push(...writePiece(piece, staffNumber, accidentals[index], beams.get(piece)));
+    });
     return lines;
   });
 }

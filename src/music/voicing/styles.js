@@ -9,7 +9,7 @@ export const STYLES = {
   close: {patterns: patterns('11', '111'), span: 0, floor: 48, low: 52, centre: 64, high: 79},
   drop2: {patterns: patterns('22', '212'), span: 0, floor: 43, low: 48, centre: 63, high: 79},
   open: {
-    patterns: patterns('211 112 221 122', '232 321 123 212'),
+    patterns: patterns('211 112 221 122', '232 321 123'),
     span: 15,
     floor: 43,
     low: 48,
