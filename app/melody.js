@@ -1,0 +1,1 @@
+export {Melody as default} from '~/pages/melody/Melody';

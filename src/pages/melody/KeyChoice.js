@@ -1,0 +1,63 @@
+import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+import {keyName} from '~/common/keyName';
+import {colors, fontSizes, radii, sizes, space} from '~/common/theme';
+import {Button} from '~/components/basics/Button';
+import {Icon} from '~/components/basics/Icon';
+import {Column, Fill} from '~/components/basics/Layout';
+import {Sheet} from '~/components/basics/Sheet';
+import {Caption, Symbols} from '~/components/basics/Text';
+import {Touchable} from '~/components/basics/Touchable';
+import {KeyPicker} from '~/components/harmony/KeyPicker';
+
+// The key and where it came from, with a sheet to override it.
+export function KeyChoice({musicKey, suggestion, keyChosen, chooseKey, followSuggestion, style}) {
+  const {t} = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const source = keyChosen ? 'keyChosen' : suggestion ? 'keySuggested' : 'keyAwaitsNotes';
+  const name = keyName(t, musicKey);
+  return (
+    <>
+      <Frame label={t('melody.keyButton', {key: name})} onPress={() => setOpen(true)} style={style}>
+        <Fill>
+          <Caption>{t(`melody.${source}`)}</Caption>
+          <Name>{name}</Name>
+        </Fill>
+        <Icon icon={faChevronDown} size={12} />
+      </Frame>
+      {isOpen && (
+        <Sheet title={t('melody.key')} height={480} onClose={() => setOpen(false)}>
+          <KeyPicker value={musicKey} onChange={chooseKey} />
+          <Column>
+            {suggestion && (
+              <Symbols>{t('melody.suggestion', {key: keyName(t, suggestion)})}</Symbols>
+            )}
+            <Caption>{t('melody.keyKeepsNotes')}</Caption>
+            <Button
+              look="soft"
+              label={t('melody.useSuggestion')}
+              disabled={!keyChosen}
+              onPress={followSuggestion}
+            />
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const Frame = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${space.tight}px;
+  min-height: ${sizes.play}px;
+  padding: 6px ${space.phoneGutter}px;
+  border-radius: ${radii.control}px;
+  background-color: ${colors.field};
+`;
+
+const Name = styled(Symbols)`
+  font-size: ${fontSizes.heading}px;
+`;
