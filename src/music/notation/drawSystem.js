@@ -14,6 +14,7 @@ import {OPENING, SPACING, VERTICAL} from './metrics.js';
 import {justify} from './spacing.js';
 
 const recallSystem = createMemory(24);
+// A tie that crosses to another system stops this far before the barline.
 const TIE_INSET = 0.4;
 
 function placeNotes({shapes, beats}, {left, right, xs}) {
@@ -47,7 +48,7 @@ function beatEdges(bars, places, firstBar) {
   return [...edges, {beat: end, x: places[places.length - 1].right}];
 }
 
-function draw(score, {tops, height, symbolBaseline}, {firstBar, bars, width, isLast}) {
+function draw(score, {tops, height}, {firstBar, bars, width, isLast}) {
   const hasEnding = isLast && !score.isEmpty;
   const right = width - (hasEnding ? FINAL_BARLINE_WIDTH : 0);
   const places = justify(bars, openingWidth(score.fifths, firstBar === 0), right);
@@ -60,6 +61,8 @@ function draw(score, {tops, height, symbolBaseline}, {firstBar, bars, width, isL
     ink += drawStaff(voices, places, top);
   });
 
+  const reach = Math.max(VERTICAL.above, ...bars.map(({voices}) => voices[0].above));
+  const baseline = tops[0] - Math.ceil(reach) - VERTICAL.symbolRise;
   const number = {text: `${firstBar + 1}`, x: OPENING.brace, y: tops[0] - VERTICAL.barNumberRise};
   return {
     width,
@@ -67,7 +70,7 @@ function draw(score, {tops, height, symbolBaseline}, {firstBar, bars, width, isL
     lines: drawStaffLines(tops, width),
     ink,
     symbols: bars.flatMap(({symbols}, bar) =>
-      symbols.map(({beat, text}) => ({text, x: places[bar].xs.get(beat), y: symbolBaseline})),
+      symbols.map(({beat, text}) => ({text, x: places[bar].xs.get(beat), y: baseline})),
     ),
     barNumber: firstBar > 0 ? number : null,
     edges: beatEdges(bars, places, firstBar),

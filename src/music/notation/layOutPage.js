@@ -12,7 +12,7 @@ const PHONE_WIDTH = 520;
 const MARGIN = 4;
 
 // Every system has the same staves, as far apart as the highest and lowest ink of the score asks:
-//   {tops: each staff's top line, symbolBaseline, height}
+//   {tops: each staff's top line, height}
 function frameFor({clefs, bars}) {
   const above = clefs.map(() => 0);
   const below = clefs.map(() => 0);
@@ -23,14 +23,14 @@ function frameFor({clefs, bars}) {
     }
   }
   const room = (least, reach) => Math.max(least, Math.ceil(reach));
-  const tops = [VERTICAL.symbolRow + room(VERTICAL.above, above[0]) + 1];
+  const tops = [VERTICAL.symbolRow + room(VERTICAL.above, above[0]) + VERTICAL.symbolRise];
   for (let staff = 1; staff < clefs.length; staff++) {
     const gap = room(VERTICAL.between, below[staff - 1] + above[staff] + VERTICAL.clearance);
     tops.push(tops[staff - 1] + STAFF_HEIGHT + gap);
   }
   const last = clefs.length - 1;
   const height = tops[last] + STAFF_HEIGHT + room(VERTICAL.below, below[last] + VERTICAL.clearance);
-  return {tops, symbolBaseline: VERTICAL.symbolRow, height};
+  return {tops, height};
 }
 
 // The largest scale that shows everything. Failing that, the largest at which a system fits the

@@ -15,7 +15,9 @@ export const THICKNESS = {
 
 export const NOTE = {
   stem: 3.5,
-  // On a chord, or pointing away from the staff.
+  // Long enough for the flag to clear the head.
+  flaggedStem: 3.75,
+  // Pointing away from the staff.
   shortStem: 3,
   beamedStem: 3.25,
   beamPitch: 0.75,
@@ -67,7 +69,9 @@ export const VERTICAL = {
   below: 3,
   clearance: 0.6,
   symbolRow: 3,
-  barNumberRise: 1.9,
+  // From the highest ink up to the symbols' baseline, which leaves room for the tail of a j.
+  symbolRise: 1,
+  barNumberRise: 2.1,
 };
 
 export const TEXT_SIZE = {symbol: 2.1, barNumber: 1.4};

@@ -13,7 +13,7 @@ const farthest = (direction, ...ys) => (direction === UP ? Math.min(...ys) : Mat
 // Where a stem without a beam ends. From ledger lines it reaches the middle line.
 export function stemTip(ys, direction, hasFlag) {
   const last = farthest(direction, ...ys);
-  const full = last + direction * NOTE.stem;
+  const full = last + direction * (hasFlag ? NOTE.flaggedStem : NOTE.stem);
   const leavesStaff = full < -1 || full > STAFF_HEIGHT + 1;
   const tip = leavesStaff && !hasFlag ? last + direction * NOTE.shortStem : full;
   return farthest(direction, tip, MIDDLE_LINE);
