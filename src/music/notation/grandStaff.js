@@ -1,17 +1,41 @@
 const MIDDLE_C = 60;
-// G3, under the treble staff's second ledger line.
-const LOWEST_TREBLE = 55;
-const WIDEST_HAND = 14;
+const OCTAVE = 12;
+const FULL_LEFT_HAND = 3;
+// F3 and E4: three ledger lines below the treble staff, and two above the bass staff.
+const LOWEST_TREBLE = 53;
+const HIGHEST_BASS = 64;
+// A close chord from G3 up reads best whole, in the right hand.
+const LOWEST_CLOSE_CHORD = 55;
 
-// How many of a chord's ascending pitches go on the bass staff. Upper voices that one hand can
-// hold stay together on the treble staff; others divide at middle C.
+// How awkward it is to give the lowest `count` pitches to the left hand: the semitones by which a
+// hand spans more than an octave, half of those by which a staff crosses middle C, and two for each
+// note that crowds the left hand.
+function awkwardness(pitches, count) {
+  const leftTop = pitches[count - 1].midi;
+  const rightBottom = pitches[count].midi;
+  if (rightBottom < LOWEST_TREBLE || (count > 1 && leftTop > HIGHEST_BASS)) return Infinity;
+  const leftSpan = leftTop - pitches[0].midi;
+  const rightSpan = pitches[pitches.length - 1].midi - rightBottom;
+  const stretch = Math.max(0, leftSpan - OCTAVE) + Math.max(0, rightSpan - OCTAVE);
+  const crowding = 2 * Math.max(0, count - FULL_LEFT_HAND);
+  return stretch + crowding + Math.max(0, MIDDLE_C - rightBottom, leftTop - MIDDLE_C + 1) / 2;
+}
+
+// How many of a chord's ascending pitches go on the bass staff. The bass note always does.
 function countOnBassStaff(pitches) {
-  if (pitches.length < 2) return pitches.filter(({midi}) => midi < MIDDLE_C).length;
-  const lowest = pitches[1].midi;
-  const top = pitches[pitches.length - 1].midi;
-  if (lowest >= LOWEST_TREBLE && top - lowest <= WIDEST_HAND) return 1;
-  const divide = top >= MIDDLE_C ? MIDDLE_C : LOWEST_TREBLE;
-  return Math.max(1, pitches.filter(({midi}) => midi < divide).length);
+  let best = pitches.length;
+  let least = Infinity;
+  for (let count = 1; count < pitches.length; count++) {
+    const lowest = pitches[count].midi;
+    const isClose = pitches[pitches.length - 1].midi - lowest <= OCTAVE;
+    if (count === 1 && isClose && lowest >= LOWEST_CLOSE_CHORD) return count;
+    const cost = awkwardness(pitches, count);
+    if (cost < least) {
+      best = count;
+      least = cost;
+    }
+  }
+  return best;
 }
 
 // A timeline's chords as two voices, {treble, bass}, each ready for splitIntoBars. Their events are

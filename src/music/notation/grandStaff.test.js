@@ -2,7 +2,8 @@ import {divideBetweenStaves} from './grandStaff.js';
 
 test.each([
   ['a close chord stays in one hand', [36], [55, 60, 64]],
-  ['a wide chord divides at middle C', [36, 48, 55], [64, 72]],
+  ['a wide chord divides near middle C', [43, 50, 55], [62, 71]],
+  ['the right hand takes what the left cannot reach', [43, 50, 55], [59, 65, 67]],
   ['a low chord still gives the treble staff what it can hold', [36, 52], [55, 59]],
   ['a very low chord leaves the treble staff to rest', [36, 43, 48, 52], []],
 ])('%s', (_, left, right) => {

@@ -47,7 +47,7 @@ export const SPACING = {
   beforeBarline: 1,
   betweenNotes: 0.4,
   forTie: 1.3,
-  betweenSymbols: 1,
+  betweenSymbols: 1.3,
   bandLead: 0.5,
 };
 
