@@ -11,7 +11,7 @@ const zones = [
     from: ['./app', ...LAYERS.slice(0, index).map(folder)],
   })),
   {target: folder('components'), from: LAYERS.slice(0, -1).map(folder)},
-  {target: folder('common'), from: [...LAYERS, 'components'].map(folder)},
+  {target: folder('common'), from: [...LAYERS.slice(0, -1), 'components'].map(folder)},
   {target: LAYERS.slice(2).map(folder), from: folder('components')},
   {target: [folder('formats'), folder('music')], from: folder('common')},
 ];

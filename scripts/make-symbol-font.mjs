@@ -4,7 +4,7 @@ import subsetFont from 'subset-font';
 
 const SOURCE = 'node_modules/@expo-google-fonts/m-plus-1p';
 const ascii = String.fromCharCode(...Array.from({length: 95}, (_, index) => 32 + index));
-const glyphs = `${ascii}♭♯♮Δ°ø−–·…½áéíóúñ`;
+const glyphs = `${ascii}♭♯♮Δ°ø−–·…½★áéíóúñ`;
 
 const font = readFileSync(`${SOURCE}/500Medium/MPLUS1p_500Medium.ttf`);
 writeFileSync('src/assets/fonts/ChordSymbols.ttf', await subsetFont(font, glyphs));

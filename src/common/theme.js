@@ -35,6 +35,6 @@ export const space = {gutter: 24, phoneGutter: 16, gap: 12, tight: 8};
 
 export const radii = {panel: 24, control: 16, menu: 14};
 
-export const sizes = {touch: 44, play: 48};
+export const sizes = {touch: 44, play: 48, header: 68};
 
 export const shadows = {raised: '0 6px 20px rgba(43, 38, 51, 0.2)'};

@@ -7,9 +7,9 @@ import {Touchable} from './Touchable';
 
 // One of several. An option is {value, text, label?}; `label` is what a screen reader says.
 // `columns` lays the options out in even columns; `symbols` uses the font that has ♭ and ♯.
-export function Choice({label, options, value, onChange, columns, symbols = false, style}) {
+export function Choice({label, hideLabel, options, value, onChange, columns, symbols, style}) {
   return (
-    <Field label={label} style={style}>
+    <Field label={hideLabel ? null : label} style={style}>
       <Options role="radiogroup" aria-label={label}>
         {options.map(option => (
           <Option

@@ -4,7 +4,7 @@ import {Caption} from './Text';
 export function Field({label, children, style}) {
   return (
     <Frame style={style}>
-      <Caption>{label}</Caption>
+      {label ? <Caption>{label}</Caption> : null}
       {children}
     </Frame>
   );

@@ -41,7 +41,7 @@ const Header = styled.View`
   flex-direction: row;
   align-items: center;
   gap: 4px;
-  min-height: ${sizes.touch + 2 * space.gap}px;
+  min-height: ${sizes.header}px;
 `;
 
 const Back = styled(IconButton)`

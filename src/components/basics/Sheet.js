@@ -4,12 +4,12 @@ import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import {colors, radii, space} from '~/common/theme';
+import {colors, fontSizes, radii, space} from '~/common/theme';
 import {useScreenSize} from '~/common/useScreenSize';
 import {IconButton} from './IconButton';
-import {Row} from './Layout';
+import {Row, WrappingRow} from './Layout';
 import {ModalLayer, Scrim} from './Overlay';
-import {Heading} from './Text';
+import {Heading, Symbols} from './Text';
 
 const SLIDE = {duration: 160};
 
@@ -26,6 +26,7 @@ export function Sheet(props) {
 // and leaves `clearTop` of the screen in sight.
 export function RouteSheet({
   title,
+  detail,
   action,
   height,
   maxWidth = 640,
@@ -53,7 +54,10 @@ export function RouteSheet({
         handleComponent={Handle}
         onClose={onClose}>
         <Row style={{paddingHorizontal: gutter, paddingBottom: space.tight}}>
-          <SheetTitle role="heading">{title}</SheetTitle>
+          <Titles>
+            <Heading role="heading">{title}</Heading>
+            {detail ? <Detail>{detail}</Detail> : null}
+          </Titles>
           <IconButton icon={faXmark} label={t('basics.close')} onPress={onClose} />
           {action}
         </Row>
@@ -90,6 +94,12 @@ const Grip = styled.View`
   background-color: ${colors.line};
 `;
 
-const SheetTitle = styled(Heading)`
+const Titles = styled(WrappingRow)`
   flex: 1;
+  row-gap: 0;
+`;
+
+const Detail = styled(Symbols)`
+  font-size: ${fontSizes.title}px;
+  color: ${colors.primaryDeep};
 `;

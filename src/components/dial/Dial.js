@@ -49,12 +49,12 @@ export const Dial = memo(function Dial({label, value, marks, describe, onChange}
           accessible
           collapsable={false}
           tabIndex={0}
-          role="slider"
           aria-label={label}
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={shown}
           aria-valuetext={`${shown}, ${describe(shown)}`}
+          // `role="slider"` gives VoiceOver no way to adjust.
           accessibilityRole="adjustable"
           accessibilityActions={ACTIONS}
           onAccessibilityAction={({nativeEvent}) =>

@@ -1,0 +1,131 @@
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {useLayoutEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import styled from 'styled-components/native';
+import {colors, radii} from '~/common/theme';
+import {useLatestCallback} from '~/common/useLatestCallback';
+import {useScreenSize} from '~/common/useScreenSize';
+import {IconButton} from '../basics/IconButton';
+import {Fill} from '../basics/Layout';
+import {Body} from '../basics/Text';
+import {tileProps} from '../tile/tileProps';
+import {layOutLane, shiftDuringDrag, TILE_GAP, TILE_HEIGHT} from './laneLayout';
+import {LaneTile} from './LaneTile';
+import {LiftedTile} from './LiftedTile';
+import {MelodyStrip, STRIP_HEIGHT} from './MelodyStrip';
+import {useLaneScroll} from './useLaneScroll';
+import {useTileDrag} from './useTileDrag';
+
+const ADD_WIDTH = 52;
+
+export const laneHeight = project =>
+  TILE_HEIGHT + (project.melody.length > 0 ? STRIP_HEIGHT + TILE_GAP : 0);
+
+// `onPress` and `menuItemsOf` take a chord's id. A new `spotlight` ({index}) is scrolled into sight.
+export function ChordLane(props) {
+  const {project, timeline, symbolStyle, selectedIndex, soundingIndex, spotlight} = props;
+  const {onPress, onMove, onAdd, menuItemsOf} = props;
+  const {chords, melody} = project;
+  const {t} = useTranslation();
+
+  const screen = useScreenSize();
+  const [laneWidth, setLaneWidth] = useState(screen.width - 2 * screen.gutter - ADD_WIDTH);
+  const layout = useMemo(
+    () => layOutLane(chords, timeline.totalBeats, laneWidth),
+    [chords, laneWidth, timeline.totalBeats],
+  );
+  const {scroller, drawnOf} = useLaneScroll(laneWidth);
+  const {gesture, drag, fingerX, lockRef} = useTileDrag({layout, laneWidth, scroller, onMove});
+
+  const reveal = useLatestCallback(index => {
+    if (layout.slots[index] && !drag) scroller.reveal(layout.slots[index], layout.width);
+  });
+  useLayoutEffect(() => reveal(soundingIndex), [reveal, soundingIndex]);
+  useLayoutEffect(() => reveal(spotlight?.index), [reveal, spotlight]);
+
+  const drawn = drawnOf(layout.width);
+  const faceOf = index => tileProps(chords[index], timeline.chords[index], symbolStyle);
+  const tiles = layout.slots.map(({left, width}, index) => {
+    const shift = drag && shiftDuringDrag(layout.slots, index, drag);
+    const isLifted = index === drag?.from;
+    // A browser ends the touch if the element under the finger goes away.
+    const isDrawn = isLifted || (left + shift + width > drawn.from && left + shift < drawn.to);
+    return (
+      isDrawn && (
+        <LaneTile
+          key={chords[index].id}
+          id={chords[index].id}
+          {...faceOf(index)}
+          {...{left, width, shift, isLifted, onPress, menuItemsOf}}
+          isSelected={index === selectedIndex}
+          isSounding={index === soundingIndex}
+        />
+      )
+    );
+  });
+
+  return (
+    <Frame style={{height: laneHeight(project)}}>
+      <Fill ref={lockRef} onLayout={event => setLaneWidth(event.nativeEvent.layout.width)}>
+        <GestureDetector gesture={gesture} touchAction="pan-x">
+          <Fill collapsable={false}>
+            <ScrollView
+              ref={scroller.attach}
+              testID="chord-lane"
+              horizontal
+              keyboardShouldPersistTaps="handled"
+              scrollEventThrottle={16}
+              onScroll={scroller.onScroll}>
+              <View style={{width: layout.width}}>
+                {melody.length > 0 && <MelodyStrip {...{melody, layout, drawn}} />}
+                {tiles.filter(Boolean)}
+              </View>
+            </ScrollView>
+          </Fill>
+        </GestureDetector>
+        {chords.length === 0 && (
+          <EmptyHint>
+            <Body>{t('editor.emptyLane')}</Body>
+          </EmptyHint>
+        )}
+        {drag && (
+          <LiftedTile
+            {...faceOf(drag.from)}
+            fingerX={fingerX}
+            grip={drag.grip}
+            width={layout.slots[drag.from].width}
+          />
+        )}
+      </Fill>
+      <Add icon={faPlus} color={colors.primaryDeep} label={t('editor.addChord')} onPress={onAdd} />
+    </Frame>
+  );
+}
+
+const Frame = styled.View`
+  flex-direction: row;
+`;
+
+const Add = styled(IconButton)`
+  align-self: flex-end;
+  width: ${ADD_WIDTH - 4}px;
+  height: ${TILE_HEIGHT}px;
+  margin-left: 4px;
+  border-radius: ${radii.control}px;
+  background-color: ${colors.primarySoft};
+`;
+
+const EmptyHint = styled.View`
+  position: absolute;
+  left: 0;
+  right: 4px;
+  bottom: 0;
+  align-items: center;
+  justify-content: center;
+  height: ${TILE_HEIGHT}px;
+  padding: ${TILE_GAP}px;
+  border: 2px dashed ${colors.line};
+  border-radius: ${radii.control}px;
+`;

@@ -1,0 +1,46 @@
+import {memo, useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import Animated from 'react-native-reanimated';
+import styled from 'styled-components/native';
+import {OverflowMenu} from '../basics/OverflowMenu';
+import {ChordTile} from '../tile/ChordTile';
+import {TILE_GAP, TILE_HEIGHT} from './laneLayout';
+import {LONG_PRESS_MS} from './useTileDrag';
+
+const PLACE = {position: 'absolute', bottom: 0, height: TILE_HEIGHT};
+const MAKING_ROOM = {transitionProperty: 'transform', transitionDuration: 140};
+
+// Having a long-press handler keeps the end of a drag from counting as a tap.
+const ignore = () => {};
+
+// `shift` is null except during a drag.
+export const LaneTile = memo(function LaneTile(props) {
+  const {id, left, width, shift, isLifted, onPress, menuItemsOf, ...face} = props;
+  const {t} = useTranslation();
+  const press = useCallback(() => onPress(id), [id, onPress]);
+  const getItems = useCallback(() => menuItemsOf(id), [id, menuItemsOf]);
+  const place = {
+    left,
+    width: width - TILE_GAP,
+    opacity: isLifted ? 0.3 : 1,
+    transform: [{translateX: shift ?? 0}],
+  };
+  return (
+    <Animated.View testID="chord-tile" style={[PLACE, place, shift !== null && MAKING_ROOM]}>
+      <ChordTile
+        {...face}
+        width={place.width}
+        onPress={press}
+        onLongPress={ignore}
+        delayLongPress={LONG_PRESS_MS - 50}
+      />
+      <Menu label={t('editor.chordMenu', {symbol: face.symbol})} getItems={getItems} />
+    </Animated.View>
+  );
+});
+
+const Menu = memo(styled(OverflowMenu)`
+  position: absolute;
+  right: 0;
+  bottom: 0;
+`);

@@ -1,0 +1,50 @@
+import {clamp} from '~/music/limits';
+import {endBeat} from '~/music/time';
+
+export const TILE_GAP = 8;
+export const TILE_HEIGHT = 104;
+
+const BEAT_WIDTH = {min: 28, max: 64};
+// Room for the function letter beside the menu button.
+const NARROWEST_SLOT = 88;
+
+// A slot is a tile's place, {left, width}, gap included. A short piece stretches to fill the lane.
+export function layOutLane(chords, totalBeats, laneWidth) {
+  const beatWidth = clamp(Math.floor(laneWidth / totalBeats), BEAT_WIDTH);
+  let left = 0;
+  const slots = chords.map(({durationBeats}) => {
+    const slot = {left, width: Math.max(NARROWEST_SLOT, durationBeats * beatWidth)};
+    left += slot.width;
+    return slot;
+  });
+  const chordsEnd = chords.length > 0 ? endBeat(chords.at(-1)) : 0;
+
+  function xOfBeat(beat) {
+    const index = chords.findIndex(chord => beat < endBeat(chord));
+    if (index < 0) return left + (beat - chordsEnd) * beatWidth;
+    const {startBeat, durationBeats} = chords[index];
+    return slots[index].left + ((beat - startBeat) / durationBeats) * slots[index].width;
+  }
+  return {slots, width: xOfBeat(totalBeats), xOfBeat};
+}
+
+export const slotAt = (slots, x) => slots.findIndex(({left, width}) => x < left + width);
+
+// A dragged tile passes a neighbour when its leading edge crosses that neighbour's middle.
+export function dropIndex(slots, from, left) {
+  const right = left + slots[from].width;
+  const middle = slot => slot.left + slot.width / 2;
+  const passedLeft = slots.slice(0, from).filter(slot => left < middle(slot)).length;
+  const passedRight = slots.slice(from + 1).filter(slot => right > middle(slot)).length;
+  return from - passedLeft + passedRight;
+}
+
+// How far a tile moves to make room while the one at `from` hovers over `to`.
+export function shiftDuringDrag(slots, index, {from, to}) {
+  const [dragged, target] = [slots[from], slots[to]];
+  if (index === from)
+    return target.left - dragged.left + (to > from ? target.width - dragged.width : 0);
+  if (from < index && index <= to) return -dragged.width;
+  if (to <= index && index < from) return dragged.width;
+  return 0;
+}

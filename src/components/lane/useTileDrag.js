@@ -1,0 +1,76 @@
+import {useEffect, useMemo, useState} from 'react';
+import {Gesture} from 'react-native-gesture-handler';
+import {useSharedValue} from 'react-native-reanimated';
+import {useLatestCallback} from '~/common/useLatestCallback';
+import {useScrollLock} from '~/common/useScrollLock';
+import {clamp} from '~/music/limits';
+import {dropIndex, slotAt} from './laneLayout';
+
+export const LONG_PRESS_MS = 300;
+
+const EDGE = 72;
+const TOP_SPEED = 1.2;
+const LONGEST_FRAME_MS = 50;
+
+// Pixels a millisecond: faster the deeper the finger is in either edge of the lane.
+function edgeSpeed(x, laneWidth) {
+  const depth = Math.min(0, x - EDGE) + Math.max(0, x - (laneWidth - EDGE));
+  return clamp(depth / EDGE, {min: -1, max: 1}) * TOP_SPEED;
+}
+
+// One gesture serves the whole lane, so it outlives the tiles that scroll out of sight.
+// `drag` is null or {from, to, grip}; `grip` is where in its slot the tile is held.
+export function useTileDrag({layout, laneWidth, scroller, onMove}) {
+  const [drag, setDrag] = useState(null);
+  const fingerX = useSharedValue(0);
+  const scrollLock = useScrollLock();
+
+  const targetOf = ({from, grip}) =>
+    dropIndex(layout.slots, from, scroller.offset() + fingerX.get() - grip);
+
+  const lift = useLatestCallback(({x}) => {
+    const from = slotAt(layout.slots, scroller.offset() + x);
+    if (from < 0) return;
+    scrollLock.lock();
+    fingerX.set(x);
+    setDrag({from, to: from, grip: scroller.offset() + x - layout.slots[from].left});
+  });
+
+  const drop = useLatestCallback((_, completed) => {
+    scrollLock.unlock();
+    setDrag(null);
+    if (completed && drag && targetOf(drag) !== drag.from) onMove(drag.from, targetOf(drag));
+  });
+
+  const follow = useLatestCallback(elapsedMs => {
+    const travel = edgeSpeed(fingerX.get(), laneWidth) * Math.min(elapsedMs, LONGEST_FRAME_MS);
+    const range = {min: 0, max: Math.max(0, layout.width - laneWidth)};
+    if (travel !== 0) scroller.scrollTo(clamp(scroller.offset() + travel, range));
+    if (drag && targetOf(drag) !== drag.to) setDrag({...drag, to: targetOf(drag)});
+  });
+
+  const isDragging = drag !== null;
+  useEffect(() => {
+    if (!isDragging) return undefined;
+    let before;
+    let frame = requestAnimationFrame(function onFrame(now) {
+      follow(now - (before ?? now));
+      before = now;
+      frame = requestAnimationFrame(onFrame);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [follow, isDragging]);
+
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activateAfterLongPress(LONG_PRESS_MS)
+        .onStart(lift)
+        .onUpdate(({x}) => fingerX.set(x))
+        .onEnd(drop),
+    [drop, fingerX, lift],
+  );
+
+  return {gesture, drag, fingerX, lockRef: scrollLock.ref};
+}

@@ -1,0 +1,65 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+import {fitFontSize} from '~/common/fitText';
+import {colors, functionColors, radii} from '~/common/theme';
+import {chordSymbol} from '~/music/theory/describe';
+import {Symbols} from '../basics/Text';
+import {Touchable} from '../basics/Touchable';
+
+export const BEST_FIT_LEGEND_ID = 'best-fit-legend';
+
+export const PaletteChord = memo(function PaletteChord(props) {
+  const {chord, symbolStyle, width, isPicked, fitsBest, onPick} = props;
+  const {t} = useTranslation();
+  const symbol = chordSymbol(chord.spelling, symbolStyle);
+  const color = isPicked ? colors.onPrimary : colors.ink;
+  const backgroundColor = isPicked ? colors.primaryDeep : functionColors[chord.function].fill;
+  const line = (text, largest) => (
+    <Line allowFontScaling={false} style={{color, fontSize: fitFontSize(text, width - 8, largest)}}>
+      {text}
+    </Line>
+  );
+  return (
+    <Chip
+      label={symbol}
+      aria-pressed={isPicked}
+      accessibilityState={{selected: isPicked}}
+      aria-describedby={fitsBest ? BEST_FIT_LEGEND_ID : undefined}
+      accessibilityHint={fitsBest ? t('editor.bestFit') : undefined}
+      style={{width, backgroundColor}}
+      onPress={() => onPick(chord)}>
+      {line(symbol, 16)}
+      {line(chord.romanNumeral, 12)}
+      {fitsBest && <CornerStar allowFontScaling={false}>★</CornerStar>}
+    </Chip>
+  );
+});
+
+const Chip = styled(Touchable)`
+  align-items: center;
+  justify-content: center;
+  height: 48px;
+  border-radius: ${radii.menu}px;
+`;
+
+const Line = styled(Symbols)`
+  line-height: 18px;
+`;
+
+export const Star = styled(Symbols)`
+  width: 18px;
+  overflow: hidden;
+  border-radius: 9px;
+  background-color: ${colors.primaryStrong};
+  font-size: 11px;
+  line-height: 18px;
+  text-align: center;
+  color: ${colors.onPrimary};
+`;
+
+const CornerStar = styled(Star)`
+  position: absolute;
+  top: -4px;
+  right: -3px;
+`;

@@ -1,0 +1,101 @@
+import {router} from 'expo-router';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {showToast} from '~/common/toast';
+import {useStableActions} from '~/common/useLatestCallback';
+import {
+  changeKey,
+  duplicateChord,
+  moveChord,
+  placeChord,
+  removeChord,
+  resizeChord,
+} from '~/music/editing/chordEdits';
+import {reviseProject} from '~/music/editing/revise';
+import {MAX_CHORDS} from '~/music/limits';
+import {buildTimeline} from '~/music/timeline';
+import {
+  editProject,
+  redo,
+  renameProject,
+  selectCanRedo,
+  selectCanUndo,
+  undo,
+} from '~/redux/projects';
+import {selectSettings} from '~/redux/settings';
+import {useAudition} from './useAudition';
+import {useEditorKeys} from './useEditorKeys';
+import {usePlayback} from './usePlayback';
+
+export function useEditor(project) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {id, chords} = project;
+  const timeline = useMemo(() => buildTimeline(project), [project]);
+  const playback = usePlayback(timeline);
+  const audition = useAudition();
+
+  // What lies over the page: null, or {name: 'palette' | 'duration' | 'setup' | 'rename', index?}.
+  const [sheet, setSheet] = useState(null);
+  const [spotlight, setSpotlight] = useState(null);
+
+  const edit = (changes, options) => dispatch(editProject(id, changes, options));
+  const editAt = (index, changes) => {
+    edit(changes);
+    setSheet(null);
+    setSpotlight({index});
+  };
+  const openAt = (name, index) => {
+    setSheet({name, index});
+    setSpotlight({index});
+  };
+  const ifRoom = action =>
+    chords.length < MAX_CHORDS ? action() : showToast(t('editor.tooManyChords', {max: MAX_CHORDS}));
+
+  const actions = useStableActions({
+    openChord(index) {
+      audition(chords[index].voicedNotes);
+      openAt('palette', index);
+    },
+    addChord: () => ifRoom(() => openAt('palette', chords.length)),
+    hearInPlace(chord) {
+      const {index} = sheet;
+      audition(reviseProject(project, placeChord(project, index, chord)).chords[index].voicedNotes);
+    },
+    place: chord => editAt(sheet.index, placeChord(project, sheet.index, chord)),
+    duplicate: index => ifRoom(() => editAt(index + 1, duplicateChord(project, index))),
+    remove: index => edit(removeChord(project, index)),
+    move: (from, to) => editAt(to, moveChord(project, from, to)),
+    askDuration: index => openAt('duration', index),
+    resize: beats => editAt(sheet.index, resizeChord(project, sheet.index, beats)),
+    clear: () => edit({chords: []}),
+    changeKey: key => edit({...changeKey(project, key), keyChosen: true}),
+    changeTempo: tempo => edit({tempo}, {merge: 'tempo'}),
+    changeVoicing: voicing => edit({voicing}),
+    undo: () => dispatch(undo(id)),
+    redo: () => dispatch(redo(id)),
+    openSetup: () => setSheet({name: 'setup'}),
+    askName: () => setSheet({name: 'rename'}),
+    rename(name) {
+      dispatch(renameProject(id, name));
+      setSheet(null);
+    },
+    closeSheet: () => setSheet(null),
+    openExport: () => router.push({pathname: '/export', params: {id}}),
+    openMelody: () => router.dismissTo({pathname: '/melody', params: {id}}),
+  });
+
+  useEditorKeys({...actions, togglePlay: playback.togglePlay}, sheet === null);
+
+  return {
+    timeline,
+    playback,
+    sheet,
+    spotlight,
+    actions,
+    symbolStyle: useSelector(selectSettings).symbolStyle,
+    canUndo: useSelector(state => selectCanUndo(state, id)),
+    canRedo: useSelector(state => selectCanRedo(state, id)),
+  };
+}

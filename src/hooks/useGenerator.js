@@ -1,0 +1,57 @@
+import {router} from 'expo-router';
+import {useCallback, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {useLatestCallback} from '~/common/useLatestCallback';
+import {buildTimeline} from '~/music/timeline';
+import {
+  changeInputs,
+  generate,
+  selectCandidateSet,
+  selectInputs,
+  selectIsStale,
+  showNextCandidate,
+} from '~/redux/generator';
+import {createProject} from '~/redux/projects';
+import {selectSettings} from '~/redux/settings';
+import {useAudition} from './useAudition';
+import {usePlayback} from './usePlayback';
+
+export function useGenerator() {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const inputs = useSelector(selectInputs);
+  const set = useSelector(selectCandidateSet);
+  const candidate = set?.candidates[set.cursor];
+
+  // A stale candidate keeps the key that it was made in, but takes the tempo on show.
+  const {tempo} = inputs;
+  const shown = useMemo(
+    () => candidate && {...set.inputs, tempo, chords: candidate.chords},
+    [candidate, set, tempo],
+  );
+  const timeline = useMemo(() => (shown ? buildTimeline(shown) : null), [shown]);
+  const audition = useAudition();
+
+  const openInEditor = fields => {
+    const name = t('generator.projectName');
+    const id = dispatch(createProject({...fields, name, kind: 'progression'}));
+    router.push({pathname: '/editor', params: {id}});
+  };
+
+  return {
+    inputs,
+    set,
+    candidate,
+    timeline,
+    isStale: useSelector(selectIsStale),
+    symbolStyle: useSelector(selectSettings).symbolStyle,
+    playback: usePlayback(timeline, {restartOnChange: true}),
+    changeInputs: useCallback(changes => dispatch(changeInputs(changes)), [dispatch]),
+    generate: () => dispatch(generate()),
+    regenerate: () => dispatch(showNextCandidate()),
+    hearChord: useLatestCallback(index => audition(candidate.chords[index].voicedNotes)),
+    keep: () => openInEditor(shown),
+    buildByHand: () => openInEditor(inputs),
+  };
+}

@@ -1,0 +1,90 @@
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import {sizes, space} from '~/common/theme';
+import {useStableActions} from '~/common/useLatestCallback';
+import {useScreenSize} from '~/common/useScreenSize';
+import {Panel} from '~/components/basics/Layout';
+import {Page} from '~/components/basics/Page';
+import {Caption} from '~/components/basics/Text';
+import {ChordLane, laneHeight} from '~/components/lane/ChordLane';
+import {ProjectGate} from '~/components/ProjectGate';
+import {Staff} from '~/components/staff/Staff';
+import {goBack} from '~/hooks/navigation';
+import {useEditor} from '~/hooks/useEditor';
+import {useProject} from '~/hooks/useProject';
+import {chordMenu} from './chordMenu';
+import {EditorBar} from './EditorBar';
+import {EditorSheets} from './EditorSheets';
+import {HeaderActions} from './HeaderActions';
+
+const SOUND_CONTROLS_FROM = 800;
+// On a phone held sideways, a sheet needs the room more than the lane does.
+const SHORTEST_SHEET = 300;
+
+export function Editor() {
+  const {t} = useTranslation();
+  return (
+    <ProjectGate {...useProject()} title={t('editor.title')} onBack={goBack}>
+      {project => <ProjectEditor key={project.id} project={project} />}
+    </ProjectGate>
+  );
+}
+
+function ProjectEditor({project}) {
+  const {t} = useTranslation();
+  const editor = useEditor(project);
+  const {timeline, symbolStyle, sheet, spotlight, actions, canUndo, canRedo} = editor;
+  const {chords} = project;
+  const marks = {selectedIndex: sheet?.index, soundingIndex: editor.playback.soundingIndex};
+
+  const indexOf = id => chords.findIndex(chord => chord.id === id);
+  const tileActions = useStableActions({
+    onPress: id => actions.openChord(indexOf(id)),
+    menuItemsOf: id => chordMenu(t, actions, indexOf(id), chords.length),
+  });
+
+  const {width, height} = useScreenSize();
+  const {top} = useSafeAreaInsets();
+  const hasSoundControls = width >= SOUND_CONTROLS_FROM;
+  const laneBottom = top + sizes.header + laneHeight(project) + space.gap;
+  const clearTop = Math.min(laneBottom, height - SHORTEST_SHEET);
+
+  return (
+    <Page
+      title={project.name}
+      onBack={goBack}
+      actions={
+        <HeaderActions
+          {...{actions, canUndo, canRedo}}
+          isEmpty={chords.length === 0}
+          hasMelody={project.kind === 'harmonization'}
+        />
+      }>
+      <Parts behavior="padding" keyboardVerticalOffset={top + space.gap}>
+        <ChordLane
+          {...{project, timeline, symbolStyle, spotlight, ...marks, ...tileActions}}
+          onMove={actions.move}
+          onAdd={actions.addChord}
+        />
+        {chords.some(chord => chord.warning) && <Caption>{t('editor.warningLegend')}</Caption>}
+        <StaffPanel>
+          <Staff {...{timeline, symbolStyle, ...marks}} />
+        </StaffPanel>
+        <EditorBar {...{project, editor, hasSoundControls}} />
+      </Parts>
+      {sheet && <EditorSheets {...{project, editor, clearTop, hasSoundControls}} />}
+    </Page>
+  );
+}
+
+const Parts = styled(KeyboardAvoidingView)`
+  flex: 1;
+  gap: ${space.gap}px;
+`;
+
+const StaffPanel = styled(Panel)`
+  flex: 1;
+  padding: ${space.tight}px;
+`;

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+import {keyName} from '~/common/keyName';
+import {colors, radii, space} from '~/common/theme';
+import {Fill, Row} from '~/components/basics/Layout';
+import {Strong, Symbols, Title} from '~/components/basics/Text';
+import {Staff} from '~/components/staff/Staff';
+import {Transport} from '~/components/Transport';
+import {CandidateTiles} from './CandidateTiles';
+import {Score} from './Score';
+
+export function Candidate({generator, width}) {
+  const {set, candidate, timeline, isStale, symbolStyle, playback, hearChord} = generator;
+  const {t} = useTranslation();
+  const {soundingIndex} = playback;
+  return (
+    <Frame>
+      <Row>
+        <Fill>
+          <Title aria-live="polite">
+            {t('generator.position', {rank: set.cursor + 1, total: set.candidates.length})}
+          </Title>
+          <KeyLine>{keyName(t, set.inputs)}</KeyLine>
+        </Fill>
+        <Transport playback={playback} />
+      </Row>
+      {isStale ? <Stale role="status">{t('generator.stale')}</Stale> : null}
+      <Score candidate={candidate} />
+      <CandidateTiles
+        chords={candidate.chords}
+        {...{timeline, symbolStyle, soundingIndex, width}}
+        onPress={hearChord}
+      />
+      <Staff {...{timeline, symbolStyle, soundingIndex}} />
+    </Frame>
+  );
+}
+
+const Frame = styled.View`
+  flex: 1;
+  gap: ${space.gap}px;
+`;
+
+const KeyLine = styled(Symbols)`
+  color: ${colors.textMuted};
+`;
+
+const Stale = styled(Strong)`
+  overflow: hidden;
+  padding: 6px ${space.gap}px;
+  border-radius: ${radii.menu}px;
+  background-color: ${colors.banner};
+  color: ${colors.ink};
+`;
