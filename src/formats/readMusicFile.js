@@ -5,7 +5,7 @@ import {isZip, unpackScore} from './musicxml/unpackScore.js';
 import {asStretch} from './reading.js';
 import {MAX_FILE_BYTES, Refusal} from './refusal.js';
 
-const UNPACKING_SHARE = 0.4;
+const UNPACKING_SHARE = 0.7;
 
 function* readByContent(bytes) {
   if (isZip(bytes)) {

@@ -1,12 +1,17 @@
+import {clamp} from '../../music/limits.js';
 import {damaged} from '../refusal.js';
 import {moveBy} from './scorePart.js';
 import {attribute} from './xmlText.js';
 
 const STEP_SEMITONES = new Map(Object.entries({C: 0, D: 2, E: 4, F: 5, G: 7, A: 9, B: 11}));
 const LONGEST_BEATS = 1e6;
+const VELOCITY_RANGE = {min: 1, max: 127};
 
 // A note's `dynamics` is a percentage of this velocity.
 const FORTE = 90;
+
+// A note without `dynamics` is as loud as one drawn on the grid.
+const UNMARKED_VELOCITY = 96;
 
 export function readNumber(text) {
   const number = Number(text);
@@ -16,7 +21,9 @@ export function readNumber(text) {
 
 function readVelocity(tag) {
   const dynamics = Number(attribute(tag, 'dynamics'));
-  return dynamics > 0 ? Math.min(127, Math.max(1, Math.round((dynamics * FORTE) / 100))) : FORTE;
+  return dynamics > 0
+    ? clamp(Math.round((dynamics * FORTE) / 100), VELOCITY_RANGE)
+    : UNMARKED_VELOCITY;
 }
 
 // Handlers for the elements that sound or take time. They add to `score.part`.

@@ -10,7 +10,8 @@ const SCORE_NAME = /\.(musicxml|xml)$/i;
 const SIDE_FILE = /(^|\/)(META-INF\/|__MACOSX\/|\.)/;
 
 // Deflate expands a thousandfold at most, so a small piece bounds both a step and an overshoot.
-const BYTES_PER_STEP = 1024;
+const BYTES_PER_STEP = 512;
+const CHECKED_BYTES_PER_STEP = 32768;
 
 export const isZip = bytes => hasMark(bytes, 0, 'PK\x03\x04');
 
@@ -26,12 +27,10 @@ function unzipping(work) {
 function listEntries(zip) {
   const sizes = new Map();
   let total = 0;
-  let count = 0;
   const filter = ({name, originalSize}) => {
     sizes.set(name, originalSize);
     total += originalSize;
     if (total > MAX_UNPACKED_BYTES) throw new Refusal('tooLarge', 'It would unpack past 50 MB');
-    if (++count > zip.length / 46) throw damaged('The archive lists more than it can hold');
     return false;
   };
   unzipping(() => unzipSync(zip, {filter}));
@@ -49,33 +48,42 @@ function recordsChecksum(zip, crc) {
   return false;
 }
 
-// Streams one entry out, and stops as soon as it outgrows the size that it claimed.
-function* unpackEntry(zip, name, size) {
+function* checksumOf(content) {
+  const counter = Object.assign(new ZipPassThrough(''), {ondata() {}});
+  for (let at = 0; at < content.length; at += CHECKED_BYTES_PER_STEP) {
+    counter.push(content.subarray(at, at + CHECKED_BYTES_PER_STEP));
+    yield at / content.length;
+  }
+  return counter.crc;
+}
+
+// Streams one entry out, and never past the size that it claims.
+function* inflateEntry(zip, name, size) {
   const content = new Uint8Array(size);
-  const checksum = Object.assign(new ZipPassThrough(name), {ondata() {}});
   let filled = 0;
-  let isComplete = false;
   const unzip = new Unzip(entry => {
-    if (entry.name !== name || isComplete) return;
-    entry.ondata = (error, piece, isLast) => {
+    if (entry.name !== name || filled > 0) return;
+    entry.ondata = (error, piece) => {
       if (error) throw error;
       if (filled + piece.length > size) throw damaged('An entry is larger than it claims');
       content.set(piece, filled);
-      checksum.push(piece, isLast);
       filled += piece.length;
-      isComplete = isLast;
     };
     entry.start();
   });
   unzip.register(UnzipInflate);
-  for (let at = 0; at < zip.length && !isComplete; at += BYTES_PER_STEP) {
-    const end = at + BYTES_PER_STEP;
-    unzipping(() => unzip.push(zip.subarray(at, end), end >= zip.length));
-    yield at / zip.length;
+  for (let at = 0; filled < size; at += BYTES_PER_STEP) {
+    if (at >= zip.length) throw damaged('An entry is smaller than it claims');
+    unzipping(() => unzip.push(zip.subarray(at, at + BYTES_PER_STEP)));
+    yield filled / size;
   }
-  if (!isComplete || filled < size || !recordsChecksum(zip, checksum.crc)) {
-    throw damaged('An entry does not match its size or checksum');
-  }
+  return content;
+}
+
+function* unpackEntry(zip, name, size) {
+  const content = yield* asStretch(inflateEntry(zip, name, size), 0, 0.5);
+  const crc = yield* asStretch(checksumOf(content), 0.5, 1);
+  if (!recordsChecksum(zip, crc)) throw damaged('An entry fails its checksum');
   return content;
 }
 

@@ -9,13 +9,15 @@ import {topLine} from './topLine.js';
 
 const GRID_BEATS = BAR_RANGE.max * BEATS_PER_BAR;
 
+// Every key struck on every sixteenth. More than that is noise, and would only take time.
+const MOST_NOTES = (128 * GRID_BEATS) / SIXTEENTH;
+
 const isHeard = note => note.durationBeats > 0;
 
 // The heard notes that start before `lastBeat`. A part made only of triggers, which have no
 // length, keeps those.
-function openingNotes(notes, lastBeat) {
-  const later = notes.findIndex(note => note.startBeat >= lastBeat);
-  const opening = later < 0 ? notes : notes.slice(0, later);
+function openingNotes(notes, entry, lastBeat) {
+  const opening = notes.slice(entry, entry + MOST_NOTES).filter(note => note.startBeat < lastBeat);
   return opening.some(isHeard) ? opening.filter(isHeard) : opening;
 }
 
@@ -30,9 +32,10 @@ function spelledKey(key, signature) {
 // {melody, bars, tempo, key: {tonic, mode, spellFlats}, notices: ['trimmed' | 'meter']}
 export function shapeImport(file, partIndex) {
   const part = file.parts[partIndex];
-  const bars = layOutBars(part, (part.notes.find(isHeard) ?? part.notes[0]).startBeat);
+  const entry = Math.max(0, part.notes.findIndex(isHeard));
+  const bars = layOutBars(part, part.notes[entry].startBeat);
   const lastBeat = endOfBars(bars);
-  const line = topLine(openingNotes(part.notes, lastBeat));
+  const line = topLine(openingNotes(part.notes, entry, lastBeat));
   const onGrid = line.map(note => ({
     ...note,
     start: placeStart(bars, note.start),
