@@ -1,5 +1,5 @@
 import {router, useLocalSearchParams, useNavigation} from 'expo-router';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {exportFileName} from '~/formats/fileName';
 import {writeMidi} from '~/formats/midi/writeMidi';
@@ -22,13 +22,15 @@ export function useExport() {
   const [typedName, setName] = useState(null);
   const [isSharing, setSharing] = useState(false);
   const [failure, setFailure] = useState(null);
+  const isClosing = useRef(false);
 
   const name = typedName ?? project?.name ?? '';
   const fileName = project && exportFileName(name.trim() || project.name, project, format);
 
   function close() {
-    // A swipe, a tap and the end of a share can each ask, and only the first may go back.
-    if (!navigation.isFocused()) return;
+    // A share can end after a swipe, a tap or Android's back button has closed the sheet.
+    if (isClosing.current || !navigation.isFocused()) return;
+    isClosing.current = true;
     if (router.canGoBack()) router.back();
     else router.replace(project ? {pathname: '/editor', params: {id}} : '/');
   }
