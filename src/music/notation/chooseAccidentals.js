@@ -7,23 +7,23 @@ const UNCERTAIN = NaN;
 // the barline does not lend its accidental to later notes. A letter that the bar has just altered
 // differently in another octave gets a reminder.
 export function chooseAccidentals(bar, fifths) {
-  const onLine = {};
-  const onLetter = {};
+  const onLine = new Map();
+  const onLetter = new Map();
   return bar.map(({event, tiedFrom}, index) =>
     (event?.pitches ?? []).map(({step, alter, octave}, voice, pitches) => {
       const line = step + octave;
       const inKey = alterInKey(step, fifths);
       if (tiedFrom) {
-        if (index === 0 && alter !== inKey) onLine[line] = UNCERTAIN;
+        if (index === 0 && alter !== inKey) onLine.set(line, UNCERTAIN);
         return null;
       }
       const above = pitches[voice + 1];
       const isImplied =
-        alter === (onLine[line] ?? inKey) &&
-        alter === (onLetter[step] ?? alter) &&
+        alter === (onLine.get(line) ?? inKey) &&
+        alter === (onLetter.get(step) ?? alter) &&
         !(above?.step === step && above.octave === octave);
-      onLine[line] = alter;
-      onLetter[step] = alter;
+      onLine.set(line, alter);
+      onLetter.set(step, alter);
       return isImplied ? null : alter;
     }),
   );
