@@ -85,6 +85,12 @@ test.each([
   expect(readMusicFile(zip(entries))).toEqual(readMusicFile(xml));
 });
 
+test('refuses an archive in which one note has become another', () => {
+  const archive = Buffer.from(mxlOf([xml, {level: 0}]));
+  archive.write('D', archive.indexOf('C</step>'));
+  expect(() => readMusicFile(new Uint8Array(archive))).toThrow(refusedAs('damaged'));
+});
+
 const longXml = utf8(xmlScore(new Array(2000).fill(BAR)));
 test.each([
   ['MIDI', midiFile([track(scale(12000)), track(scale(12000))])],

@@ -54,6 +54,7 @@ function* checksumOf(content) {
     counter.push(content.subarray(at, at + CHECKED_BYTES_PER_STEP));
     yield at / content.length;
   }
+  counter.push(new Uint8Array(0), true);
   return counter.crc;
 }
 

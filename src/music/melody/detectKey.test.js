@@ -3,13 +3,11 @@ import {Note} from 'tonal';
 import {detectKey} from './detectKey.js';
 
 const tune = (names, shift = 0) =>
-  names
-    .split(' ')
-    .map((name, index) => ({
-      pitch: Note.midi(`${name}4`) + shift,
-      startBeat: index,
-      durationBeats: 1,
-    }));
+  names.split(' ').map((name, index) => ({
+    pitch: Note.midi(`${name}4`) + shift,
+    startBeat: index,
+    durationBeats: 1,
+  }));
 
 const TUNES = [
   ['C E G', 0, 'ionian'],
