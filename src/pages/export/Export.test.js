@@ -12,7 +12,10 @@ import {createMemoryStorage} from '../../../tests/support/memoryStorage';
 import {readMidiBack} from '../../../tests/support/readExports';
 import {Export} from './Export';
 
-jest.mock('~/services/files/files', () => require('../../../tests/support/memoryFiles'));
+jest.mock(
+  '~/services/files/files',
+  () => require('../../../tests/support/memoryFiles').memoryFiles,
+);
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
