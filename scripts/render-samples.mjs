@@ -34,7 +34,7 @@ function rms(wave, fromSeconds, seconds) {
 
 const peak = wave => wave.reduce((most, value) => Math.max(most, Math.abs(value)), 0);
 
-// The left channel alone: the piano's two microphones partly cancel when mixed.
+// Keeps the stronger channel alone: the piano's two microphones partly cancel when mixed.
 function record(program, noteNumber, velocity) {
   const folder = mkdtempSync(path.join(tmpdir(), 'samples-'));
   const [midi, raw] = ['note.mid', 'note.raw'].map(name => path.join(folder, name));
@@ -50,7 +50,8 @@ function record(program, noteNumber, velocity) {
   execFileSync('fluidsynth', [...options.split(' '), '-F', raw, SOUNDFONT, midi]);
   const stereo = new Float32Array(new Uint8Array(readFileSync(raw)).buffer);
   rmSync(folder, {recursive: true});
-  const wave = stereo.filter((_, index) => index % 2 === 0);
+  const [left, right] = [0, 1].map(side => stereo.filter((_, index) => index % 2 === side));
+  const wave = rms(left, 0.1, 1) > rms(right, 0.1, 1) ? left : right;
   const threshold = peak(wave) / 50;
   return wave.slice(wave.findIndex(value => Math.abs(value) > threshold));
 }
@@ -76,18 +77,17 @@ function measurePitch(wave, note) {
 }
 
 function shapeDecay(wave) {
-  const [step, width] = [0.05, 0.3];
-  const levels = series(LEVEL_FROM, SECONDS + 2 * step, step).map(time =>
-    rms(wave, time - width / 2, width),
-  );
-  const lift = Math.max(1, (DEEPEST_FALL * rms(wave, 0, width)) / levels[0]);
+  const [step, width] = [0.05, 0.25];
+  const levelAt = time => rms(wave, Math.max(0, time - width / 2), width);
+  const gains = series(0, SECONDS + 2 * step, step).map(time => {
+    const held = Math.min(time, LEVEL_FROM);
+    const floor = levelAt(0) * DEEPEST_FALL ** Math.sqrt(held / LEVEL_FROM);
+    return Math.max(floor, levelAt(held)) / levelAt(time);
+  });
   return wave.slice(0, frames(SECONDS)).map((value, index) => {
-    const time = index / RATE;
-    if (time < LEVEL_FROM) return value * lift ** (time / LEVEL_FROM);
-    const place = (time - LEVEL_FROM) / step;
+    const place = index / frames(step);
     const below = Math.floor(place);
-    const level = levels[below] + (levels[below + 1] - levels[below]) * (place - below);
-    return (value * lift * levels[0]) / level;
+    return value * (gains[below] + (gains[below + 1] - gains[below]) * (place - below));
   });
 }
 
@@ -165,8 +165,7 @@ const tables = Object.entries(INSTRUMENTS).map(([sound, {notes, render}]) => {
     const {wave, pitch, loopFrame} = render(note);
     writeFlac(`${OUTPUT}/${name}.flac`, wave);
     imports.push(`import ${name} from './${name}.flac';`);
-    // A hair past the frame, because the native engine rounds seconds down to frames.
-    const loop = loopFrame ? `, loopStart: ${+((loopFrame + 0.01) / RATE).toFixed(7)}` : '';
+    const loop = loopFrame ? `, loopFrame: ${loopFrame}` : '';
     return `    {asset: ${name}, pitch: ${pitch}${loop}},\n`;
   });
   return `  ${sound}: [\n${rows.join('')}  ],\n`;
@@ -180,7 +179,7 @@ ${imports.join('\n')}
 export const SAMPLE_RATE = ${RATE};
 export const LEVEL_FROM = ${LEVEL_FROM};
 
-// \`pitch\` is the measured MIDI pitch. A sample loops from \`loopStart\` seconds to its end.
+// \`pitch\` is the measured MIDI pitch. A sample loops from \`loopFrame\` to its end.
 export const SAMPLES = {
 ${tables.join('')}};
 `,

@@ -103,9 +103,11 @@ test('a note loops the nearest sample, decoded at the rate of the output', async
   const [{sources, sampleRate}] = contexts;
   const [low, high] = [SAMPLES.pad[0], SAMPLES.pad.at(-1)];
   expect(sources).toMatchObject([
-    {loop: true, loopStart: low.loopStart, loopEnd: 3, startTime: 2, buffer: {sampleRate}},
-    {loop: true, loopStart: high.loopStart, loopEnd: 3, startTime: 2, buffer: {sampleRate}},
+    {loop: true, loopEnd: 3, startTime: 2, buffer: {sampleRate}},
+    {loop: true, loopEnd: 3, startTime: 2, buffer: {sampleRate}},
   ]);
+  const loopFrames = sources.map(({loopStart}) => Math.floor(loopStart * sampleRate));
+  expect(loopFrames).toEqual([low.loopFrame, high.loopFrame]);
   expect(sources[0].playbackRate.value).toBeCloseTo(2 ** ((40 - low.pitch) / 12));
   expect(sources[0].stopTime).toBeGreaterThan(26);
 });

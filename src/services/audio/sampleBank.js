@@ -1,7 +1,7 @@
 import {SAMPLE_RATE, SAMPLES} from '~/assets/samples/samples';
 import {loadSample} from './loadSample';
 
-// Decoded samples by sound: [{pitch, loopStart, buffer}].
+// Decoded samples by sound: [{pitch, loopFrame, buffer}].
 export function createSampleBank() {
   const loading = new Map();
   const loaded = new Map();

@@ -6,22 +6,23 @@ import {LEAD} from './timing';
 // `attack` is a ramp's length in seconds; `decay` and `release` are time constants. The levels
 // leave room for a chord, the melody, the metronome and an audition at once.
 const ENVELOPES = {
-  piano: {level: 1.15, attack: 0.002, decay: 4, release: 0.06},
+  piano: {level: 1.05, attack: 0.002, decay: 4, release: 0.06},
   pad: {level: 0.7, attack: 0.06, release: 0.12},
-  electricPiano: {level: 1, attack: 0.002, decay: 3.5, release: 0.05},
+  electricPiano: {level: 0.85, attack: 0.002, decay: 3.5, release: 0.05},
   [CLICK]: {level: 0.6, attack: 0.001, release: 0.01},
 };
 // After eight time constants a release is 70 dB down.
 const TAIL = 8;
 
-function createSource(context, {buffer, pitch, loopStart}, note) {
+function createSource(context, {buffer, pitch, loopFrame}, note) {
   const source = context.createBufferSource();
   // The buffer goes first: on devices, setting it resets the loop's end.
   source.buffer = buffer;
   source.playbackRate.value = 2 ** ((note - pitch) / 12);
-  if (loopStart) {
+  if (loopFrame) {
     source.loop = true;
-    source.loopStart = loopStart;
+    // Engines round this down to a frame, hence the nudge. A bigger one makes Chromium click.
+    source.loopStart = (loopFrame + 1e-7) / buffer.sampleRate;
     source.loopEnd = buffer.duration;
   }
   return source;
