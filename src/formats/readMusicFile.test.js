@@ -12,7 +12,7 @@ import {
   xmlNote,
   xmlScore,
 } from '../../tests/support/importFiles.js';
-import {expectPlayableMelody} from '../../tests/support/importSamples.js';
+import {expectPlayableMelody} from '../../tests/support/importChecks.js';
 import {shapeImport} from '../music/melody/shapeImport.js';
 import {readMusicFile, readMusicFileInSteps} from './readMusicFile.js';
 import {MAX_FILE_BYTES, Refusal} from './refusal.js';

@@ -2,7 +2,7 @@ import {readdirSync, readFileSync} from 'node:fs';
 import {readMusicFile} from '~/formats/readMusicFile';
 import {shapeImport} from '~/music/melody/shapeImport';
 import {corpusPath} from '../support/corpus';
-import {expectPlayableMelody} from '../support/importSamples';
+import {expectPlayableMelody} from '../support/importChecks';
 
 const files = ['midi', 'musicxml'].flatMap(folder =>
   readdirSync(corpusPath('import-files', folder))

@@ -1,3 +1,4 @@
+import {meterBeats} from '../../music/melody/importedBars.js';
 import {decodeText, tidyName} from '../reading.js';
 
 const TRACK_NAME = 0x03;
@@ -19,7 +20,7 @@ export function readMetaEvent(track, type, bytes, at, length, startBeat) {
     if (bytes[at] === 0 || bytes[at + 1] > SHORTEST_BEAT_POWER) return;
     const beats = bytes[at];
     const beatType = 1 << bytes[at + 1];
-    track.meters.push({startBeat, barBeats: (4 * beats) / beatType, beats, beatType});
+    track.meters.push({startBeat, barBeats: meterBeats({beats, beatType}), beats, beatType});
   } else if (type === KEY_SIGNATURE && length >= 2) {
     const fifths = (bytes[at] << 24) >> 24;
     const mode = ['major', 'minor'][bytes[at + 1]] ?? null;

@@ -1,9 +1,13 @@
 import {damaged} from '../refusal.js';
-import {releaseAll, STILL_HELD} from './heldNotes.js';
+import {hold, OVERLAP, releaseAll, releaseOldest} from './heldNotes.js';
 import {readMetaEvent} from './readMetaEvent.js';
 
 const BYTES_PER_STEP = 16384;
 const END_OF_TRACK = 0x2f;
+const CONTROL_CHANGE = 0xb;
+const PROGRAM_CHANGE = 0xc;
+const CHANNEL_PRESSURE = 0xd;
+const BANK_SELECT = 0;
 
 // Data bytes after the system messages F0 to FF, which some recorders leave in a track.
 const SYSTEM_DATA_BYTES = [0, 1, 2, 1, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0];
@@ -41,70 +45,80 @@ function readSystemEvent(song, track, cursor, status, beat) {
   }
 }
 
-// Reads events up to the byte `stop`. This is the hot loop, so note events make no calls.
+// Reads a channel message other than a note, and gives the offset after it.
+function readControl({bytes, drums}, status, first, at) {
+  const kind = status >> 4;
+  if (kind === PROGRAM_CHANGE || kind === CHANNEL_PRESSURE) return at;
+  if (first >= 0x80) throw damaged('A message is cut short by the next');
+  if (kind === CONTROL_CHANGE && first === BANK_SELECT) drums.selectBank(status & 15, bytes[at]);
+  return at + 1;
+}
+
+// Reads events up to the byte `stop`. This is the hot loop: a plain note makes no calls, and reads
+// as few tables as it can.
 function readEvents(song, track, cursor, stop) {
-  const {bytes, ticksPerBeat, drums, channelMask} = song;
-  const {struck, released, used} = song.held;
-  const {isDrums} = drums;
-  const {voices} = track;
+  const {bytes, ticksPerBeat, held, channelMask} = song;
+  const {onKey} = held;
   let {at, tick, runningStatus} = cursor;
+  let beat = tick / ticksPerBeat;
+  // The list that takes the notes of `notesStatus`.
+  let notes = null;
+  let notesStatus = 0;
 
   while (at < stop) {
-    const delta = bytes[at];
-    if (delta < 0x80) {
+    let delta = bytes[at++];
+    if (delta !== 0) {
+      if (delta >= 0x80) {
+        const low = bytes[at++];
+        delta = ((delta & 0x7f) << 7) | low;
+        if (low >= 0x80) {
+          cursor.at = at - 2;
+          delta = readNumber(bytes, cursor);
+          at = cursor.at;
+        }
+      }
       tick += delta;
-      at++;
-    } else if (bytes[at + 1] < 0x80) {
-      tick += ((delta & 0x7f) << 7) | bytes[at + 1];
-      at += 2;
-    } else {
-      cursor.at = at;
-      tick += readNumber(bytes, cursor);
-      at = cursor.at;
+      beat = tick / ticksPerBeat;
     }
 
     let first = bytes[at++];
-    if (first >= 0xf0) {
-      cursor.at = at;
-      readSystemEvent(song, track, cursor, first, tick / ticksPerBeat);
-      at = cursor.at;
-      if (track.isClosed) break;
-      continue;
-    }
     if (first >= 0x80) {
+      if (first >= 0xf0) {
+        cursor.at = at;
+        readSystemEvent(song, track, cursor, first, beat);
+        at = cursor.at;
+        if (track.isClosed) break;
+        notesStatus = 0;
+        continue;
+      }
       runningStatus = first;
       first = bytes[at++];
     }
-
     if (runningStatus >= 0xa0) {
-      // Program change (Cn) and channel pressure (Dn) have one data byte; the rest have two.
-      if (runningStatus >= 0xc0 && runningStatus < 0xe0) continue;
-      if (first >= 0x80) throw damaged('A message is cut short by the next');
-      const selectsBank = first === 0 && runningStatus >> 4 === 0xb;
-      if (selectsBank) drums.selectBank(runningStatus & 15, bytes[at]);
-      at++;
+      at = readControl(song, runningStatus, first, at);
+      notesStatus = 0;
       continue;
     }
 
     const velocity = bytes[at++];
     if (runningStatus === 0 || (first | velocity) >= 0x80) throw damaged('A note is garbled');
-    const channel = runningStatus & 15;
-    const key = (channel << 7) | first;
-    const onKey = struck[key];
-    if (runningStatus >= 0x90 && velocity > 0) {
-      if (isDrums[channel]) continue;
-      const startBeat = tick / ticksPerBeat;
-      const note = {pitch: first, startBeat, durationBeats: STILL_HELD, velocity};
-      (voices[channel & channelMask] ??= []).push(note);
-      if (onKey) {
-        onKey.push(note);
-      } else {
-        struck[key] = [note];
-        used.push(key);
+    const key = ((runningStatus & 15) << 7) | first;
+    const sounding = onKey[key];
+    if (runningStatus >= 0x90 && velocity !== 0) {
+      if (runningStatus !== notesStatus) {
+        if (song.drums.isDrums[runningStatus & 15]) continue;
+        notes = track.voices[runningStatus & channelMask] ??= [];
+        notesStatus = runningStatus;
       }
-    } else if (onKey && released[key] < onKey.length) {
-      const note = onKey[released[key]++];
-      note.durationBeats = tick / ticksPerBeat - note.startBeat;
+      const note = {pitch: first, startBeat: beat, durationBeats: 0, velocity};
+      notes.push(note);
+      if (sounding === null) onKey[key] = note;
+      else hold(held, key, note);
+    } else if (sounding === OVERLAP) {
+      releaseOldest(held, key, beat);
+    } else if (sounding) {
+      sounding.durationBeats = beat - sounding.startBeat;
+      onKey[key] = null;
     }
   }
   cursor.at = at;

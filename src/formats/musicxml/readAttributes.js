@@ -1,5 +1,6 @@
 import {damaged} from '../refusal.js';
 import {readNumber} from './readNotes.js';
+import {stretchBar} from './scorePart.js';
 import {attribute} from './xmlText.js';
 
 const MODE_WORDS = /^(major|minor|ionian|dorian|phrygian|lydian|mixolydian|aeolian|locrian)$/;
@@ -83,8 +84,12 @@ export function attributeElements(score) {
     },
     divisions: {
       text(text) {
-        score.divisions = score.currentPart().divisions = readNumber(text);
-        if (score.divisions <= 0) throw damaged('A beat has no divisions');
+        const part = score.currentPart();
+        const divisions = readNumber(text);
+        if (divisions <= 0) throw damaged('A beat has no divisions');
+        // Some writers state the divisions only after the first voice of the first bar.
+        if (part.divisions === null) stretchBar(part, score.divisions / divisions);
+        score.divisions = part.divisions = divisions;
       },
     },
     sign: {text: text => (score.currentPart().hasDrumClef = text.trim() === 'percussion')},

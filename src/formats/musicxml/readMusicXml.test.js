@@ -63,6 +63,13 @@ describe('notes', () => {
     ]);
   });
 
+  test('divisions may be stated late, and may change', () => {
+    const divisions = count => `<attributes><divisions>${count}</divisions></attributes>`;
+    const bar = xmlNote('C4', 8) + divisions(8) + divisions(2) + xmlNote('F#4', 6);
+    const late = xmlScore([bar]).replace(divisions(1), '');
+    expect(triples(readText(late).parts[0].notes)).toEqual(TUNE_NOTES);
+  });
+
   test('an empty bar lasts as long as its meter', () => {
     expect(notesIn([xmlMeter(6, 8), xmlNote('C4', 3)])).toEqual([[60, 3, 3]]);
   });

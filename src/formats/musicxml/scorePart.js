@@ -1,4 +1,5 @@
 import {BEATS_PER_BAR} from '../../music/limits.js';
+import {meterBeats} from '../../music/melody/importedBars.js';
 
 // Writers round the lengths of tuplets, so times that should be equal can be a little apart.
 const TIE_STEPS_PER_BEAT = 48;
@@ -35,6 +36,15 @@ export function moveBy(part, beats) {
   if (position > part.barLength) part.barLength = position;
 }
 
+export function stretchBar(part, factor) {
+  part.position *= factor;
+  part.barLength *= factor;
+  for (const {note} of part.written) {
+    note.startBeat = part.barStart + (note.startBeat - part.barStart) * factor;
+    note.durationBeats *= factor;
+  }
+}
+
 const tieKey = (pitch, beat) => Math.round(beat * TIE_STEPS_PER_BEAT) * 128 + pitch;
 
 // The note that ends where this one starts and is tied on, from the same voice if there is one.
@@ -62,7 +72,6 @@ function addNote(part, written) {
   part.openTies.get(key).push({note: earlier ?? note, voice});
 }
 
-const meterBeats = ({beats, beatType}) => (4 * beats) / beatType;
 const isShort = meter => meter.beats !== null && meter.barBeats < meterBeats(meter) - BAR_TOLERANCE;
 
 // A repeat sign or a line break can cut one bar into two short ones.

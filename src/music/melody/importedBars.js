@@ -4,7 +4,8 @@ import {BAR_RANGE, BEATS_PER_BAR, SIXTEENTH} from '../limits.js';
 const NEAR = SIXTEENTH / 2;
 const ROUNDING = 1e-6;
 
-const statedBeats = ({beats, beatType}) => (beats === null ? null : (4 * beats) / beatType);
+// The quarter notes in a full bar of this meter, or null if it is not stated.
+export const meterBeats = ({beats, beatType}) => (beats === null ? null : (4 * beats) / beatType);
 
 function firstBar(meters, beat) {
   const index = Math.max(
@@ -27,7 +28,7 @@ export function layOutBars({meters, pickupBeats}, entryBeat) {
     const meter = (isPickup && meters[1]) || meters[index];
     const untilNextMeter = (meters[index + 1]?.startBeat ?? Infinity) - start;
     const length = Math.min(meters[index].barBeats, untilNextMeter);
-    const fullLength = Math.max(length, statedBeats(meter) ?? meter.barBeats);
+    const fullLength = Math.max(length, meterBeats(meter) ?? meter.barBeats);
     const scale = Math.min(1, BEATS_PER_BAR / fullLength);
     const mayBeShort = isPickup || untilNextMeter === Infinity;
     const isCommonTime =

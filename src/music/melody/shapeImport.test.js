@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {triples} from '../../../tests/support/importFiles.js';
-import {expectPlayableMelody} from '../../../tests/support/importSamples.js';
+import {expectPlayableMelody} from '../../../tests/support/importChecks.js';
 import {shapeImport} from './shapeImport.js';
 
 const meter = (startBeat, beats, beatType, barBeats = (4 * beats) / beatType) => ({
