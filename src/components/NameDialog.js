@@ -1,9 +1,11 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_NAME_LENGTH, nameProblem} from '~/common/names';
 import {Button} from './basics/Button';
 import {Dialog} from './basics/Dialog';
 import {TextField} from './basics/TextField';
+
+const FOCUS_DELAY_MS = 80;
 
 // Shown while it is mounted. `onSave` gets a trimmed, valid name, and should close it.
 export function NameDialog({name, onSave, onCancel}) {
@@ -15,16 +17,23 @@ export function NameDialog({name, onSave, onCancel}) {
   const showsProblem = problem && (wasRefused || problem !== 'nameEmpty');
   const save = () => (problem ? setRefused(true) : onSave(text.trim()));
 
+  // `autoFocus` would come before the modal, or a menu closing behind it, has placed the focus.
+  const field = useRef(null);
+  useEffect(() => {
+    const timer = setTimeout(() => field.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Dialog
       title={t('library.renameTitle')}
       action={<Button label={t('basics.save')} onPress={save} />}
       onCancel={onCancel}>
       <TextField
+        ref={field}
         label={t('basics.name')}
         value={text}
         error={showsProblem && t(`basics.${problem}`, {max: MAX_NAME_LENGTH})}
-        autoFocus
         selectTextOnFocus
         submitBehavior="submit"
         onChangeText={setText}

@@ -39,7 +39,7 @@ test('rows are newest first, and open the Editor or an unharmonized tune', async
   await page.goto('/');
   await expect(rows(page)).toHaveText([
     /Tune.*C Ionian · 0 chords/,
-    /Verse.*Mar 4, 2020.*B♭ Dorian · 4 chords/,
+    /Verse.*B♭ Dorian · 4 chords.*Mar 4, 2020/,
   ]);
   expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
 
@@ -97,7 +97,7 @@ test('a delete that storage refuses is shown, and the row stays', async ({page})
 test('dates and words follow the language', async ({page}) => {
   await seedStorage(page, [{updatedAt: '2020-01-15T12:00:00Z'}], {settings: {locale: 'es'}});
   await page.goto('/');
-  await expect(rows(page)).toHaveText(/15 ene 2020.*C Jónico · 4 acordes/);
+  await expect(rows(page)).toHaveText(/C Jónico · 4 acordes.*15 ene 2020/);
 });
 
 test('1,000 projects open from the index, and only rows near the screen are drawn', async ({

@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, useWindowDimensions} from 'react-native';
+import {useScreenSize} from '~/common/useScreenSize';
 import {createDateFormatter} from './formatDate';
 import {ProjectRow, rowHeight} from './ProjectRow';
 
@@ -8,6 +9,7 @@ const keyOf = row => row.id;
 
 export function ProjectList({rows, actions}) {
   const {i18n} = useTranslation();
+  const {isPhone} = useScreenSize();
   const height = rowHeight(useWindowDimensions().fontScale);
   const formatDate = useMemo(() => createDateFormatter(i18n.language), [i18n.language]);
 
@@ -24,10 +26,11 @@ export function ProjectList({rows, actions}) {
         row={item}
         date={item.updatedAt ? formatDate(new Date(item.updatedAt), new Date()) : ''}
         height={height}
+        isPhone={isPhone}
         actions={actions}
       />
     ),
-    [actions, formatDate, height],
+    [actions, formatDate, height, isPhone],
   );
 
   return (

@@ -29,7 +29,7 @@ function menuItems(t, row, {askToRename, duplicate, askToDelete}) {
   return [item('rename', faPen, askToRename), item('duplicate', faClone, duplicate), remove];
 }
 
-export const ProjectRow = memo(function ProjectRow({row, date, height, actions}) {
+export const ProjectRow = memo(function ProjectRow({row, date, height, isPhone, actions}) {
   const {t} = useTranslation();
   const name = row.name ?? t('library.unnamed');
   const tonic = row.problem ? null : tonicLabel(row);
@@ -50,10 +50,11 @@ export const ProjectRow = memo(function ProjectRow({row, date, height, actions})
         <Lines>
           <Row>
             <Name numberOfLines={1}>{name}</Name>
-            <Caption>{date}</Caption>
+            {isPhone && <Caption>{date}</Caption>}
           </Row>
           <Detail numberOfLines={1}>{detail}</Detail>
         </Lines>
+        {!isPhone && <Caption>{date}</Caption>}
       </Opener>
       <OverflowMenu
         label={t('library.actionsFor', {name})}

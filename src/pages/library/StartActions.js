@@ -23,7 +23,10 @@ const CARD_LOOKS = {
   soft: {ground: colors.primarySoft, ink: colors.primaryDeep},
 };
 
-export function StartButtons({starts}) {
+const GROW = {flexGrow: 1};
+const LEAST_HEIGHT_FOR_CARDS = 500;
+
+export function StartButtons({starts, style}) {
   const {t} = useTranslation();
   return STARTS.map(({name, icon, look}) => (
     <Button
@@ -32,6 +35,7 @@ export function StartButtons({starts}) {
       look={look}
       label={t(`library.${name}`)}
       onPress={starts[name]}
+      style={style}
     />
   ));
 }
@@ -40,10 +44,10 @@ export function StartButtons({starts}) {
 export function StartCards({starts}) {
   const {t} = useTranslation();
   const {isWide, isPhone, height} = useScreenSize();
-  if (isPhone || height < 500) {
+  if (isPhone || (!isWide && height < LEAST_HEIGHT_FOR_CARDS)) {
     return (
       <Buttons>
-        <StartButtons starts={starts} />
+        <StartButtons starts={starts} style={GROW} />
       </Buttons>
     );
   }
