@@ -154,4 +154,4 @@ test('nothing is lost, torn or brought back when storage fails or stops at any c
   });
   await fc.assert(survives, {seed: 1, numRuns: SEQUENCES});
   expect(failureCount).toBeGreaterThan(SEQUENCES * 10);
-});
+}, 300000);

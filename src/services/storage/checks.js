@@ -2,8 +2,7 @@ export const FORMAT_VERSION = 1;
 
 const ISO_DATE = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?Z$/;
 
-export const isRecord = value =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
+const isRecord = value => typeof value === 'object' && value !== null && !Array.isArray(value);
 export const isText = value => typeof value === 'string' && value !== '';
 export const isBoolean = value => typeof value === 'boolean';
 export const isDate = value => isText(value) && ISO_DATE.test(value) && !isNaN(Date.parse(value));
