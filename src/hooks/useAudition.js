@@ -17,7 +17,8 @@ async function audition(notes, sound) {
     ringing?.stop();
     ringing = null;
     if (notes.length === 0) return;
-    await player.prepare(sound);
+    // Any wait here puts the sound behind the render that the same tap starts.
+    if (!player.isReady(sound)) await player.prepare(sound);
     if (request !== latestRequest) return;
     ringing = player.play(notes, notes.length > 1 ? CHORD_SECONDS : NOTE_SECONDS, sound);
     reportOutputWorking();

@@ -120,6 +120,11 @@ test('a stop while the output is still waking wins', async () => {
   expect([result.current.isPlaying, player.calls]).toEqual([false, []]);
 });
 
+test('an audition sounds within the tap when the output is awake', () => {
+  mount(null).result.current.audition(C);
+  expect(heardNotes()).toEqual([C]);
+});
+
 test('an audition releases the one before, and leaves playback alone', async () => {
   const {press, result} = await playing(bars(A));
   await press('audition', C);

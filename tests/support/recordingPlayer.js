@@ -17,6 +17,7 @@ export function createRecordingPlayer(clock = () => Date.now() / 1000) {
     heard: () => player.calls.filter(({start, end}) => end > start),
     preload: async () => {},
     prepare: async () => check(),
+    isReady: () => !player.failure,
     now() {
       check();
       return clock();

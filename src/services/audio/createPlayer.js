@@ -7,8 +7,8 @@ import {LEAD} from './timing';
 const DEFAULT_VELOCITY = 76;
 const IDLE_MS = 30000;
 
-// The audio interface. Notes are MIDI numbers; times are seconds on the audio clock. Every call
-// but preload and stop throws when output fails.
+// The audio interface. Notes are MIDI numbers; times are seconds on the audio clock. When output
+// fails, `prepare` rejects, and `now` and `play` throw.
 export function createPlayer() {
   const bank = createSampleBank();
   const voices = new Set();
@@ -30,11 +30,7 @@ export function createPlayer() {
   }
 
   // Loads every sound. One that fails here is tried again, and reported, by `prepare`.
-  async function preload() {
-    for (const sounds of [[SOUNDS[0], CLICK], SOUNDS.slice(1)]) {
-      await Promise.allSettled(sounds.map(bank.load));
-    }
-  }
+  const preload = () => Promise.allSettled([CLICK, ...SOUNDS].map(bank.load));
 
   // Wakes the output and waits for the sound's samples. Call it from a tap, before `play`.
   async function prepare(sound) {
@@ -43,6 +39,8 @@ export function createPlayer() {
     const opened = output.open().then(() => (idleTimer ??= setInterval(checkIdle, IDLE_MS)));
     await Promise.all([opened, bank.load(sound), bank.load(CLICK)]);
   }
+
+  const isReady = sound => !sleepWhenSilent && output.isRunning() && bank.has(sound);
 
   function now() {
     usedSinceCheck = true;
@@ -74,5 +72,5 @@ export function createPlayer() {
     if (voices.size === 0) suspend();
   }
 
-  return {preload, prepare, now, play, stop, sleep, reset: () => output.discard()};
+  return {preload, prepare, isReady, now, play, stop, sleep, reset: () => output.discard()};
 }

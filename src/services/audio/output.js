@@ -54,5 +54,7 @@ export function createOutput({onDiscard}) {
     return context;
   }
 
-  return {open, suspend, discard, current};
+  const isRunning = () => !suspending && context?.state === 'running';
+
+  return {open, isRunning, suspend, discard, current};
 }

@@ -174,7 +174,9 @@ test('in the background, notes fade and the output is suspended without a timer'
 
 test('a tap while the output is being suspended still wakes it', async () => {
   await player.prepare('piano');
+  expect([player.isReady('piano'), player.isReady('pad')]).toEqual([true, false]);
   changeAppState('background');
+  expect(player.isReady('piano')).toBe(false);
   await player.prepare('piano');
   await jest.advanceTimersByTimeAsync(0);
   expect(contexts[0].state).toBe('running');

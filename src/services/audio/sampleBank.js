@@ -30,5 +30,5 @@ export function createSampleBank() {
     return loaded.get(sound).reduce((a, b) => (distance(b) < distance(a) ? b : a));
   }
 
-  return {load, nearest};
+  return {load, has: sound => loaded.has(sound), nearest};
 }
