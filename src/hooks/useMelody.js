@@ -1,6 +1,8 @@
 import {router} from 'expo-router';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
+import {keyName} from '~/common/keyName';
 import {changeMelody, suggestKey} from '~/music/editing/melodyEdits';
 import {BAR_RANGE} from '~/music/limits';
 import {harmonizeMelody} from '~/music/melody/harmonizeMelody';
@@ -11,11 +13,22 @@ import {useAudition} from './useAudition';
 import {useImport} from './useImport';
 import {usePlayback} from './usePlayback';
 
+// Keeps one identity while calling the newest `handler`, so that drawing a note does not render
+// the page's memoised buttons again.
+function useSteady(handler) {
+  const newest = useRef(handler);
+  useLayoutEffect(() => {
+    newest.current = handler;
+  });
+  return useCallback((...args) => newest.current(...args), []);
+}
+
 // The Melody page's behaviour, for the project and `edit` that useMelodyProject gives.
 export function useMelody(tune, edit) {
+  const {t} = useTranslation();
   const dispatch = useDispatch();
   const audition = useAudition();
-  const {id, melody, keyChosen} = tune;
+  const {id, melody, keyChosen, tempo, chordsPerBar, voicing, brightness, tension} = tune;
   const canUndo = useSelector(state => selectCanUndo(state, id));
   const canRedo = useSelector(state => selectCanRedo(state, id));
   const playback = usePlayback(useMemo(() => buildTimeline(tune), [tune]));
@@ -45,30 +58,37 @@ export function useMelody(tune, edit) {
       bars,
       musicKey,
       tuneNumber,
-      onChange: useCallback(notes => edit(changeMelody(tune, notes)), [edit, tune]),
-      onSound: useCallback(pitch => audition([pitch]), [audition]),
+      onChange: useSteady(notes => edit(changeMelody(tune, notes))),
+      onSound: useSteady(pitch => audition([pitch])),
     },
     keyChoice: {
       musicKey,
-      suggestion,
+      suggestedName: suggestion && keyName(t, suggestion),
       keyChosen,
-      chooseKey: useCallback(
-        patch => edit({...musicKey, ...patch, keyChosen: true}),
-        [edit, musicKey],
-      ),
-      followSuggestion: () => edit({...suggestion, keyChosen: false}),
+      chooseKey: useSteady(patch => edit({...musicKey, ...patch, keyChosen: true})),
+      followSuggestion: useSteady(() => edit({...suggestion, keyChosen: false})),
     },
     options: {
-      tune,
+      tempo,
+      chordsPerBar,
+      voicing,
+      brightness,
+      tension,
       bars,
       fewestBars,
-      setBars: useCallback(count => edit({bars: count}, {merge: 'bars'}), [edit]),
-      setTempo: useCallback(tempo => edit({tempo}, {merge: 'tempo'}), [edit]),
-      setHarmony: useCallback(patch => edit(patch, {merge: Object.keys(patch).join()}), [edit]),
+      setBars: useSteady(count => edit({bars: count}, {merge: 'bars'})),
+      setTempo: useSteady(bpm => edit({tempo: bpm}, {merge: 'tempo'})),
+      setHarmony: useSteady(patch => edit(patch, {merge: Object.keys(patch).join()})),
     },
-    history: {canUndo, canRedo, onUndo: () => dispatch(undo(id)), onRedo: () => dispatch(redo(id))},
+    actions: {
+      canUndo,
+      canRedo,
+      onUndo: useSteady(() => dispatch(undo(id))),
+      onRedo: useSteady(() => dispatch(redo(id))),
+      onImport: useSteady(importing.start),
+    },
     importing,
     playback,
-    harmonize,
+    harmonize: useSteady(harmonize),
   };
 }

@@ -1,11 +1,26 @@
 import {memo} from 'react';
 import styled from 'styled-components/native';
 import {colors} from '~/common/theme';
-import {SIXTEENTH} from '~/music/limits';
+import {BEATS_PER_BAR, SIXTEENTH} from '~/music/limits';
 import {GridLabel} from './Edges';
 import {boxOf, STEP_WIDTH} from './geometry';
 
-export const Notes = memo(function Notes({notes, draft, pitchNames}) {
+// Grouped by bar, so that an edit draws one bar's notes again and not the whole tune's.
+export function Notes({notes, draft, pitchNames}) {
+  const byBar = [];
+  for (const note of notes) (byBar[Math.floor(note.startBeat / BEATS_PER_BAR)] ??= []).push(note);
+  return byBar.map((inBar, bar) => (
+    <Bar key={bar} notes={inBar} draft={inBar.includes(draft) && draft} pitchNames={pitchNames} />
+  ));
+}
+
+const isSameBar = (was, now) =>
+  was.draft === now.draft &&
+  was.pitchNames === now.pitchNames &&
+  was.notes.length === now.notes.length &&
+  was.notes.every((note, index) => note === now.notes[index]);
+
+const Bar = memo(function Bar({notes, draft, pitchNames}) {
   return notes.map(note => (
     <Note
       key={note.startBeat}
@@ -14,7 +29,7 @@ export const Notes = memo(function Notes({notes, draft, pitchNames}) {
       isHeld={note === draft}
     />
   ));
-});
+}, isSameBar);
 
 const Note = memo(function Note({name, isHeld, ...box}) {
   return (

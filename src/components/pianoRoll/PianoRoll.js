@@ -1,4 +1,4 @@
-import {memo, useMemo, useRef, useState} from 'react';
+import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
@@ -6,6 +6,7 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import {Note} from 'tonal';
 import {colors, radii, space} from '~/common/theme';
+import {useScrollLock} from '~/common/useScrollLock';
 import {Fill} from '~/components/basics/Layout';
 import {Caption, Symbols} from '~/components/basics/Text';
 import {SIXTEENTH} from '~/music/limits';
@@ -47,9 +48,14 @@ export const PianoRoll = memo(function PianoRoll(props) {
   const [frame, setFrame] = useState(null);
   // A page that another has covered measures zero on the web.
   const measure = ({nativeEvent: {layout}}) => layout.width > 0 && setFrame(layout);
+  // Chromium would count a quick drag as a fling, and spend the next tap on stopping it.
+  const {ref, lock} = useScrollLock();
+  useEffect(() => lock(), [lock]);
   return (
-    <Fill>
-      <Frame onLayout={measure}>{frame && <Roll {...props} frame={frame} />}</Frame>
+    <Fill ref={ref}>
+      <Frame testID="roll-frame" onLayout={measure}>
+        {frame && <Roll {...props} frame={frame} />}
+      </Frame>
       <Hint>{t('melody.hint')}</Hint>
     </Fill>
   );

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useKeyDown} from '~/common/useKeyDown';
 import {noteAt} from '~/music/editing/melodyEdits';
@@ -14,6 +14,7 @@ const KEYS = {
   ArrowRight: 'later',
 };
 const SHIFTED_KEYS = {ArrowLeft: 'shorter', ArrowRight: 'longer'};
+const COMMAND_NAMES = [...new Set([...Object.values(KEYS), ...Object.values(SHIFTED_KEYS)])];
 
 // A cell to move about by keyboard, or by a screen reader's actions. `cell` is null until used.
 export function useRollCursor({melody, bars}, {view, scroll, editing, pitchNames}) {
@@ -59,27 +60,32 @@ export function useRollCursor({melody, bars}, {view, scroll, editing, pitchNames
     return Boolean(name);
   }, isFocused);
 
-  const where = t('melody.place', {
-    pitch: pitchNames[cell.pitch],
-    bar: Math.floor(cell.beat / BEATS_PER_BAR) + 1,
-    beat: (cell.beat % BEATS_PER_BAR) + 1,
-  });
-  const description = note
-    ? t('melody.placeNote', {place: where, beats: note.durationBeats})
-    : t('melody.placeEmpty', {place: where});
+  function describe() {
+    const where = t('melody.place', {
+      pitch: pitchNames[cell.pitch],
+      bar: Math.floor(cell.beat / BEATS_PER_BAR) + 1,
+      beat: (cell.beat % BEATS_PER_BAR) + 1,
+    });
+    return t(note ? 'melody.placeNote' : 'melody.placeEmpty', {
+      place: where,
+      beats: note?.durationBeats,
+    });
+  }
+  const description = place && describe();
+  const actions = useMemo(
+    () => COMMAND_NAMES.map(name => ({name, label: t(`melody.commands.${name}`)})),
+    [t],
+  );
 
   return {
     cell: place && cell,
-    description: place && description,
+    description,
     viewProps: {
       accessible: true,
       tabIndex: 0,
       role: 'application',
       'aria-label': place ? `${t('melody.roll')}, ${description}` : t('melody.roll'),
-      accessibilityActions: Object.keys(commands).map(name => ({
-        name,
-        label: t(`melody.commands.${name}`),
-      })),
+      accessibilityActions: actions,
       onAccessibilityAction: event => commands[event.nativeEvent.actionName](),
       onFocus: () => setFocused(true),
       onBlur() {

@@ -64,11 +64,11 @@ function rollGestures({melody, onSound}, {view, scroll, editing}, touch) {
 
   const pan = () => Gesture.Pan().runOnJS(true).maxPointers(1).onUpdate(follow).onEnd(release);
   return Gesture.Race(
-    pan().minDistance(SLOP).onBegin(land).onStart(startDrag),
+    pan().withTestId('roll-drag').minDistance(SLOP).onBegin(land).onStart(startDrag),
     pan()
       .activateAfterLongPress(HOLD_MS)
       .onStart(() => grab(true)),
-    Gesture.Tap().runOnJS(true).maxDistance(SLOP).onStart(tap),
+    Gesture.Tap().withTestId('roll-tap').runOnJS(true).maxDistance(SLOP).onStart(tap),
   );
 }
 

@@ -1,5 +1,5 @@
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {keyName} from '~/common/keyName';
@@ -13,10 +13,11 @@ import {Touchable} from '~/components/basics/Touchable';
 import {KeyPicker} from '~/components/harmony/KeyPicker';
 
 // The key and where it came from, with a sheet to override it.
-export function KeyChoice({musicKey, suggestion, keyChosen, chooseKey, followSuggestion, style}) {
+export const KeyChoice = memo(function KeyChoice(props) {
+  const {musicKey, suggestedName, keyChosen, chooseKey, followSuggestion, style} = props;
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const source = keyChosen ? 'keyChosen' : suggestion ? 'keySuggested' : 'keyAwaitsNotes';
+  const source = keyChosen ? 'keyChosen' : suggestedName ? 'keySuggested' : 'keyAwaitsNotes';
   const name = keyName(t, musicKey);
   return (
     <>
@@ -31,9 +32,7 @@ export function KeyChoice({musicKey, suggestion, keyChosen, chooseKey, followSug
         <Sheet title={t('melody.key')} height={480} onClose={() => setOpen(false)}>
           <KeyPicker value={musicKey} onChange={chooseKey} />
           <Column>
-            {suggestion && (
-              <Symbols>{t('melody.suggestion', {key: keyName(t, suggestion)})}</Symbols>
-            )}
+            {suggestedName && <Symbols>{t('melody.suggestion', {key: suggestedName})}</Symbols>}
             <Caption>{t('melody.keyKeepsNotes')}</Caption>
             <Button
               look="soft"
@@ -46,7 +45,7 @@ export function KeyChoice({musicKey, suggestion, keyChosen, chooseKey, followSug
       )}
     </>
   );
-}
+});
 
 const Frame = styled(Touchable)`
   flex-direction: row;

@@ -2,7 +2,7 @@ import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import {faWandMagicSparkles} from '@fortawesome/free-solid-svg-icons/faWandMagicSparkles';
 import {Stack} from 'expo-router';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {space} from '~/common/theme';
@@ -41,17 +41,10 @@ export function Melody() {
 
 function MelodyPage({tune, edit}) {
   const {t} = useTranslation();
-  const {isWide, isPhone} = useScreenSize();
-  const {roll, keyChoice, options, history, importing, playback, harmonize} = useMelody(tune, edit);
+  const {isWide} = useScreenSize();
+  const {roll, keyChoice, options, actions, importing, playback, harmonize} = useMelody(tune, edit);
   const isEmpty = tune.melody.length === 0;
 
-  const importProps = {icon: faFileImport, label: t('melody.import'), onPress: importing.start};
-  const actions = (
-    <>
-      <UndoRedo {...history} />
-      {isPhone ? <IconButton {...importProps} /> : <Button look="soft" {...importProps} />}
-    </>
-  );
   const finish = (
     <Grown>
       <Transport playback={playback} disabled={isEmpty && tune.chords.length === 0} />
@@ -65,7 +58,7 @@ function MelodyPage({tune, edit}) {
   );
 
   return (
-    <Page title={tune.name ?? t('melody.title')} onBack={goBack} actions={actions}>
+    <Page title={tune.name ?? t('melody.title')} onBack={goBack} actions={<Actions {...actions} />}>
       <Body $isWide={isWide}>
         <PianoRoll {...roll} />
         {isWide ? (
@@ -91,7 +84,19 @@ function MelodyPage({tune, edit}) {
   );
 }
 
-function OptionsSheet(options) {
+const Actions = memo(function Actions({onImport, ...history}) {
+  const {t} = useTranslation();
+  const {isPhone} = useScreenSize();
+  const importProps = {icon: faFileImport, label: t('melody.import'), onPress: onImport};
+  return (
+    <>
+      <UndoRedo {...history} />
+      {isPhone ? <IconButton {...importProps} /> : <Button look="soft" {...importProps} />}
+    </>
+  );
+});
+
+const OptionsSheet = memo(function OptionsSheet(options) {
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const title = t('melody.options');
@@ -99,13 +104,13 @@ function OptionsSheet(options) {
     <>
       <Button look="soft" icon={faSliders} label={title} onPress={() => setOpen(true)} />
       {isOpen && (
-        <Sheet title={title} height={560} onClose={() => setOpen(false)}>
+        <Sheet title={title} height={480} onClose={() => setOpen(false)}>
           <MelodyOptions {...options} />
         </Sheet>
       )}
     </>
   );
-}
+});
 
 const Body = styled.View`
   flex: 1;
@@ -131,7 +136,7 @@ const WideKeyChoice = styled(KeyChoice)`
   flex: 1;
 `;
 
-const Harmonize = styled(Button)`
+const Harmonize = styled(memo(Button))`
   flex-grow: 1;
   flex-shrink: 1;
 `;

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Column, WrappingRow} from '~/components/basics/Layout';
@@ -7,7 +7,8 @@ import {HarmonyControls} from '~/components/harmony/HarmonyControls';
 import {LengthStepper, TempoStepper} from '~/components/harmony/Steppers';
 import {BAR_RANGE} from '~/music/limits';
 
-export function MelodyOptions({tune, bars, fewestBars, setBars, setTempo, setHarmony}) {
+export const MelodyOptions = memo(function MelodyOptions(props) {
+  const {tempo, bars, fewestBars, setBars, setTempo, setHarmony, ...harmony} = props;
   const {t} = useTranslation();
   const range = useMemo(() => ({...BAR_RANGE, min: fewestBars}), [fewestBars]);
   return (
@@ -15,16 +16,16 @@ export function MelodyOptions({tune, bars, fewestBars, setBars, setTempo, setHar
       <Column>
         <WrappingRow>
           <Length value={bars} range={range} onChange={setBars} />
-          <Tempo value={tune.tempo} onChange={setTempo} />
+          <Tempo value={tempo} onChange={setTempo} />
         </WrappingRow>
         {bars === fewestBars && bars > BAR_RANGE.min && (
           <Caption>{t('melody.lastBarInUse', {bar: bars})}</Caption>
         )}
       </Column>
-      <HarmonyControls value={tune} onChange={setHarmony} />
+      <HarmonyControls value={harmony} onChange={setHarmony} />
     </>
   );
-}
+});
 
 const Length = styled(LengthStepper)`
   flex-grow: 1;
