@@ -3,6 +3,7 @@ import {planPhrases} from './phrases.js';
 
 const DRAWS = 64;
 const SEESAW = 0.25;
+const UNVARIED = 0.1;
 
 // Weights for a phrase's last chord and the one before it.
 const ENDINGS = {
@@ -43,8 +44,9 @@ function createWalker(chain, longestPhrase, random) {
   const roots = vocabulary.map(chord => chord.semitones);
   const running = new Float64Array(vocabulary.length);
 
-  // Undefined if no chord leads to the ending from here.
-  function step(walk, reach) {
+  // Undefined if no chord leads to the ending from here. `unvaried` is the root that would carry a
+  // restatement on when it is time to depart from it.
+  function step(walk, reach, unvaried) {
     const from = walk[walk.length - 1];
     const open = from ? exits[from.index] : homes;
     const chances = from ? chance[from.index] : rate;
@@ -52,7 +54,8 @@ function createWalker(chain, longestPhrase, random) {
     let total = 0;
     for (let exit = 0; exit < open.length; exit++) {
       const to = open[exit];
-      total += chances[to] * reach[to] * (roots[to] === justLeft ? SEESAW : 1);
+      const novelty = roots[to] === unvaried ? UNVARIED : roots[to] === justLeft ? SEESAW : 1;
+      total += chances[to] * reach[to] * novelty;
       running[exit] = total;
     }
     if (total === 0) return undefined;
@@ -67,9 +70,10 @@ function createWalker(chain, longestPhrase, random) {
     let isEchoing = restates >= 0;
     for (let slot = 0; slot < length; slot++) {
       const ahead = reach[length - 1 - slot];
-      const echo = isEchoing && slot < kept ? walk[restates + slot].index : -1;
-      isEchoing = echo >= 0 && chance[walk[walk.length - 1].index][echo] * ahead[echo] > 0;
-      const chord = isEchoing ? vocabulary[echo] : step(walk, ahead);
+      const echo = isEchoing ? walk[restates + slot] : undefined;
+      isEchoing &&=
+        slot < kept && chance[walk[walk.length - 1].index][echo.index] * ahead[echo.index] > 0;
+      const chord = isEchoing ? echo : step(walk, ahead, echo?.semitones);
       if (!chord) return false;
       walk.push(chord);
     }

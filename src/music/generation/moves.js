@@ -1,6 +1,7 @@
 import {pitchClass} from '../theory/pitch.js';
 import {chordRole} from '../theory/roles.js';
-import {vocabularyOf} from './vocabulary.js';
+import {isCadenceChord} from './cadences.js';
+import {triadOf, vocabularyOf} from './vocabulary.js';
 
 const FUNCTION_FLOW = {
   T: {T: 0.55, S: 1, D: 0.6},
@@ -100,7 +101,7 @@ function moveToDominant(from, to, chords) {
 function resolution(from, to) {
   if (to.semitones !== from.target || to.triad === 'dim' || to.triad === 'aug') return 0;
   if (to.colour === 'diatonic') return 1;
-  if (to.colour === 'borrowed') return to.semitones === 7 || to.semitones === 5 ? 0.7 : 0;
+  if (to.colour === 'borrowed') return isCadenceChord(to) ? 0.7 : 0;
   return to.colour === 'secondaryDominant' && from.target !== 0 ? 0.7 : 0;
 }
 
@@ -121,6 +122,13 @@ function moveWeight(mode, from, to, chords) {
   if (to.target !== undefined) return moveToDominant(from, to, chords);
   const hangs = from.quality === '7' && interval !== FIFTH_DOWN && to.function !== 'T';
   return plainMove(from, to) * (hangs ? UNRESOLVED_SEVENTH : 1);
+}
+
+// For chords that the vocabulary lacks, given as {semitones, quality}: only the roots decide.
+export function foreignMove(from, to) {
+  const interval = rise(from, to);
+  if (triadOf(from.quality) === 'dim') return interval === 1 ? 1 : ROOT_MOTION[interval] / 20;
+  return Math.max(ROOT_MOTION[interval] ** 2, 0.05);
 }
 
 const rows = {};

@@ -9,9 +9,6 @@ const OLDER_COLOURS_PART = 0.12;
 // Smoothness is a half when each voice moves this many semitones at each change.
 const HALFWAY_MOTION = 5;
 
-export const showsColour = (chord, tag) =>
-  tag === 'seventh' ? chord.hasSeventh : chord.tag === tag;
-
 function countColours(walk) {
   const counts = {seventh: 0, secondaryDominant: 0, borrowed: 0, tritoneSub: 0, diatonic: 0};
   for (let slot = 0; slot < walk.length; slot++) {

@@ -1,5 +1,4 @@
 import {isCadenceChord, isHome} from './cadences.js';
-import {showsColour} from './score.js';
 
 export const MOST_SHORT_SLOTS = 4;
 
@@ -16,7 +15,7 @@ function listWalks({chords, chance, rate, newest}, slots) {
   function extend(walk, weight) {
     const left = slots - walk.length;
     if (left === 0) {
-      const isColoured = walk.some(chord => showsColour(chord, newest));
+      const isColoured = walk.some(chord => chord.tag === newest);
       found.push({walk, weight: isColoured ? weight * NEWEST_COLOUR_BOOST : weight});
       return;
     }

@@ -1,10 +1,11 @@
-import {pitchClass} from '../theory/pitch.js';
-import {isSameChord} from '../theory/qualities.js';
-import {BEATS_PER_BAR} from '../limits.js';
-import {endBeat} from '../time.js';
+import {BEATS_PER_BAR, DIAL_RANGE} from '../limits.js';
 import {hearSlot, holdsStrongNotes, melodyFit} from '../melody/melodyFit.js';
+import {degreeHolding} from '../theory/modes.js';
+import {pitchClass} from '../theory/pitch.js';
+import {QUALITIES} from '../theory/qualities.js';
+import {endBeat} from '../time.js';
 import {coloursAt} from './colours.js';
-import {movesFrom} from './moves.js';
+import {foreignMove, movesFrom} from './moves.js';
 import {toneMask, triadOf, vocabularyOf} from './vocabulary.js';
 import {weighChords} from './weights.js';
 
@@ -12,12 +13,12 @@ const IDEAS = 5;
 
 // The Palette offers every colour, so those that Tension locks stay possible here, though unlikely.
 const LOCKED_SHARE = 0.02;
-const RULE_BREAKING = 0.01;
-const HOLDING = 0.04;
-const UNUSUAL_FORM = 0.05;
-const UNKNOWN_CHORD = 1e-5;
+const RULE_BREAKING = 0.003;
+const HOLDING = 0.005;
+const UNUSUAL_FORM = {inMode: 0.04, outside: 0.002};
+const UNKNOWN_CHORD = 1e-7;
 const OPENING_TONIC = 4;
-const MISSED_STRONG_NOTE = 1e-7;
+const MISSED_STRONG_NOTE = 1e-9;
 
 // The chords of the vocabulary that a chord can be heard as: itself, or else the same harmony in
 // another form, as Cadd9 and Csus4 are heard as C.
@@ -31,12 +32,10 @@ function findReadings(mode, semitones, quality) {
       !chord.hasSeventh &&
       (triad ? chord.triad === triad : chord.colour === 'diatonic'),
   );
-  const isExact = exact.length > 0;
-  return {
-    readings: isExact ? exact : akin,
-    form: isExact ? 1 : UNUSUAL_FORM,
-    mask: toneMask(semitones, quality),
-  };
+  const heard = {semitones, quality, mask: toneMask(semitones, quality)};
+  if (exact.length > 0) return {...heard, readings: exact, form: 1};
+  const form = UNUSUAL_FORM[degreeHolding(mode, semitones, quality) ? 'inMode' : 'outside'];
+  return {...heard, readings: akin, form};
 }
 
 const readingsByMode = {};
@@ -47,31 +46,47 @@ function hearChord({mode, tonic}, {root, quality}) {
   return (byRoot[semitones] ??= findReadings(mode, semitones, quality));
 }
 
-function moveBetween(mode, from, to) {
-  const weight = movesFrom(mode, from)[to.index];
-  if (weight > 0) return weight;
-  return from.family === to.family && from.target === undefined ? HOLDING : RULE_BREAKING;
-}
-
-// A neighbour that is missing, or foreign to the vocabulary, has no say.
 function bestOver(readings, weigh) {
-  let best = readings.length > 0 ? 0 : 1;
+  let best = 0;
   for (let index = 0; index < readings.length; index++)
     best = Math.max(best, weigh(readings[index]));
   return best;
 }
 
+function moveBetween(mode, from, to) {
+  const weight = movesFrom(mode, from)[to.index];
+  if (weight > 0) return weight;
+  return from.family === to.family ? HOLDING : RULE_BREAKING;
+}
+
+function weightAfter(mode, before, chord) {
+  if (!before) return chord.isTonic ? OPENING_TONIC : 1;
+  const resolvesSuspension = !triadOf(before.quality) && before.semitones === chord.semitones;
+  if (resolvesSuspension) return 1;
+  if (before.readings.length === 0) return foreignMove(before, chord);
+  return bestOver(before.readings, from => moveBetween(mode, from, chord));
+}
+
+function weightBefore(mode, chord, after) {
+  if (!after) return 1;
+  if (after.readings.length > 0)
+    return bestOver(after.readings, to => moveBetween(mode, chord, to));
+  const isUnresolved = chord.target !== undefined && chord.target !== after.semitones;
+  return isUnresolved ? RULE_BREAKING : foreignMove(chord, after);
+}
+
 // Gives a function that weighs a chord of the vocabulary at `index`.
 function weigherAt(project, index) {
   const {mode, chords, brightness, tension} = project;
-  const readingsAt = at => (chords[at] ? hearChord(project, chords[at]).readings : []);
-  const [before, after] = [readingsAt(index - 1), readingsAt(index + 1)];
-  const shares = {};
-  for (const [tag, share] of Object.entries(coloursAt(tension).shares))
-    shares[tag] = share || LOCKED_SHARE;
+  const [before, after] = [chords[index - 1], chords[index + 1]].map(
+    chord => chord && hearChord(project, chord),
+  );
+  const {shares} = coloursAt(tension);
+  for (const tag of Object.keys(shares)) shares[tag] ||= LOCKED_SHARE;
   // Among sevenths, a seventh fits, wherever the dial stands.
-  if ([before, after].some(([reading]) => reading?.hasSeventh))
-    shares.seventh = Math.max(shares.seventh, 0.7);
+  if ([before, after].some(chord => chord && QUALITIES[chord.quality].hasSeventh)) {
+    shares.seventh = coloursAt(DIAL_RANGE.max).shares.seventh;
+  }
   const {taste, rate} = weighChords(mode, brightness, shares);
 
   const weights = [];
@@ -79,9 +94,8 @@ function weigherAt(project, index) {
     (weights[chord.index] ??=
       taste[chord.index] *
       rate[chord.index] *
-      (index === 0 && chord.isTonic ? OPENING_TONIC : 1) *
-      bestOver(before, from => moveBetween(mode, from, chord)) *
-      bestOver(after, to => moveBetween(mode, chord, to)));
+      weightAfter(mode, before, chord) *
+      weightBefore(mode, chord, after));
 }
 
 function spanAt({chords}, index) {
@@ -90,7 +104,7 @@ function spanAt({chords}, index) {
 }
 
 // Orders `choices`, any {root, quality}, for the slot `index`; chords.length means appending.
-// The first five stand on different roots, and leave out the harmony that is there now.
+// The first five stand on different roots, and leave out the chord that is there now.
 export function rankChoices(project, index, choices) {
   const weigh = weigherAt(project, index);
   const slot = hearSlot(project.melody ?? [], spanAt(project, index), project);
@@ -112,7 +126,7 @@ export function rankChoices(project, index, choices) {
     const isIdea =
       ideas.length < IDEAS &&
       !ideas.some(idea => idea.root === choice.root) &&
-      !(current && isSameChord({...current, bass: null}, choice));
+      !(choice.root === current?.root && choice.quality === current.quality);
     (isIdea ? ideas : rest).push(choice);
   }
   return [...ideas, ...rest];

@@ -8,7 +8,7 @@ const BORROWED_TILT = 5;
 
 // Turns a colour's share into a weight against the diatonic chords, which are easier to reach.
 const COLOUR_GAIN = {secondaryDominant: 8, borrowed: 8, tritoneSub: 11};
-const DOMINANT_FORMS = {maj: 0.25, 7: 1, 9: 0.25};
+const DOMINANT_FORMS = {maj: 0.15, 7: 1, 9: 0.25};
 
 function tasteOf({colour, weight, shade, isSignature}, brightness) {
   const lean = brightness / 50 - 1;
@@ -26,10 +26,10 @@ function formShare(chord, seventhShare) {
   }
   if (qualities.length === 1) return 1;
   let share = seventhShare;
-  // V and diminished chords want their seventh most. On the tonic, a dominant seventh unsettles.
-  if (chord.triad === 'dim' || (chord.semitones === 7 && chord.triad === 'maj')) {
-    share = 1 - (1 - share) ** 3;
-  } else if (chord.isTonic && qualities[1] === '7') share /= 3;
+  // V7 and diminished chords want their seventh most. I7 and Vmaj7 suggest another key.
+  const [isV, seventh] = [chord.semitones === 7, qualities[1]];
+  if (chord.triad === 'dim' || (isV && seventh === '7')) share = 1 - (1 - share) ** 3;
+  else if ((chord.isTonic && seventh === '7') || (isV && seventh === 'maj7')) share /= 4;
   return chord.hasSeventh ? share : 1 - share;
 }
 

@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import {Note} from 'tonal';
+import {harmonyInputs} from '../../../tests/support/harmonyRules.js';
+import {chordsArb, makeProject, melodyArb} from '../../../tests/support/seededProjects.js';
+import {missesStrongNote} from '../melody/strongBeats.js';
+import {pitchClassName} from '../theory/key.js';
+import {PITCH_CLASSES} from '../theory/pitch.js';
+import {QUALITY_NAMES} from '../theory/qualities.js';
+import {rankChoices} from './suggestChords.js';
+
+const CHOICES = PITCH_CLASSES.flatMap(root => QUALITY_NAMES.map(quality => ({root, quality})));
+
+function projectOf(text, fields) {
+  const chords = (text.match(/\S+/g) ?? []).map(name => {
+    const [root, quality = 'maj'] = name.split(':');
+    return {root: Note.chroma(root), quality};
+  });
+  return makeProject({brightness: 50, tension: 0, chords, ...fields});
+}
+
+const bestFive = (project, index) => rankChoices(project, index, CHOICES).slice(0, 5);
+const nameOf = ({root, quality}) => `${pitchClassName(root, true)}:${quality}`;
+
+test.each([
+  ['an empty project opens on the tonic', '', 0, 'C:maj'],
+  ['a ii–V goes home', 'D:m7 G:7', 2, 'C:maj7'],
+  ['a secondary dominant resolves', 'C A:7', 2, 'D:m7'],
+  ['a passing diminished chord rises', 'C C#:dim7', 2, 'D:m7'],
+  ['V is prepared', 'C F G C', 1, 'D:min'],
+])('%s', (_, text, index, best) => {
+  expect(nameOf(bestFive(projectOf(text), index)[0])).toBe(best);
+});
+
+test('the next chord has a say, and Tension brings its dominant forward', () => {
+  const before = next => bestFive(projectOf(`C F ${next}`, {tension: 60}), 1).map(nameOf);
+  expect(before('A:min')).toContain('E:7');
+  expect(before('G')).not.toContain('E:7');
+});
+
+test('under a melody, the best five hold its strong-beat notes', () => {
+  const melody = [{pitch: 69, startBeat: 4, durationBeats: 4}];
+  const project = projectOf('C F G C', {melody});
+  const misses = choice => missesStrongNote({...project.chords[1], ...choice}, melody);
+  expect(bestFive(project, 1).filter(misses)).toEqual([]);
+});
+
+test('any place gets every choice back, led by five roots and never by the chord that is there', () => {
+  const projectArb = fc.record({
+    ...harmonyInputs,
+    chords: chordsArb(0, 6),
+    melody: fc.oneof(fc.constant([]), melodyArb),
+  });
+  fc.assert(
+    fc.property(projectArb, fc.nat(), (project, place) => {
+      const index = place % (project.chords.length + 1);
+      const ranked = rankChoices(project, index, CHOICES);
+      expect([ranked.length, new Set(ranked).size]).toEqual([CHOICES.length, CHOICES.length]);
+      const best = ranked.slice(0, 5);
+      expect(new Set(best.map(({root}) => root)).size).toBe(5);
+      if (project.chords[index])
+        expect(best.map(nameOf)).not.toContain(nameOf(project.chords[index]));
+    }),
+    {seed: 1, numRuns: 300},
+  );
+});
