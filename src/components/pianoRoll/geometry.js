@@ -14,13 +14,13 @@ const {min: LOWEST, max: HIGHEST} = MELODY_PITCH_RANGE;
 const MIDDLE_OCTAVE = [60, 72];
 
 export const xOfBeat = beat => (beat / SIXTEENTH) * STEP_WIDTH;
-export const yOfPitch = pitch => (HIGHEST - pitch) * ROW_HEIGHT;
-export const beatAt = x => Math.floor(x / STEP_WIDTH) * SIXTEENTH;
+const yOfPitch = pitch => (HIGHEST - pitch) * ROW_HEIGHT;
+const beatAt = x => Math.floor(x / STEP_WIDTH) * SIXTEENTH;
 export const pitchAt = y => HIGHEST - Math.floor(y / ROW_HEIGHT);
 
 export const BAR_WIDTH = xOfBeat(BEATS_PER_BAR);
 export const OCTAVE_HEIGHT = 12 * ROW_HEIGHT;
-export const GRID_HEIGHT = yOfPitch(LOWEST) + ROW_HEIGHT;
+const GRID_HEIGHT = yOfPitch(LOWEST) + ROW_HEIGHT;
 export const PITCHES = Array.from({length: HIGHEST - LOWEST + 1}, (_, row) => HIGHEST - row);
 
 export const boxOf = ({pitch, startBeat, durationBeats}) => ({
