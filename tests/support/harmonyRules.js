@@ -19,7 +19,7 @@ export const harmonyInputs = {
   tension: dialArb,
 };
 
-export const isInMode = ({tonic, mode}, chord) =>
+const isInMode = ({tonic, mode}, chord) =>
   chordPitchClasses(chord).every(tone => MODES[mode].semitones.includes(pitchClass(tone - tonic)));
 
 // The lowest Tension at which a chord may come before `next`.

@@ -14,9 +14,8 @@ const ENDINGS = {
 
 // reach[n][chord] is the chance of making the ending from that chord, n slots before the last.
 // Weighting each step by it steers the walk there, with no dead ends and no retries.
-function reachTable({vocabulary, chords, chance, exits}, ending, length) {
-  const reach = [];
-  for (let left = 0; left < length; left++) {
+function extendReach(reach, {vocabulary, chords, chance, exits}, ending, length) {
+  for (let left = reach.length; left < length; left++) {
     const row = new Float64Array(vocabulary.length);
     const ahead = reach[left - 1];
     for (const chord of chords) {
@@ -36,10 +35,9 @@ function reachTable({vocabulary, chords, chance, exits}, ending, length) {
   return reach;
 }
 
-function createWalker(chain, longestPhrase, random) {
+function createWalker(chain, random) {
   const {vocabulary, chance, exits, rate} = chain;
-  const tables = {};
-  const reachOf = ending => (tables[ending] ??= reachTable(chain, ENDINGS[ending], longestPhrase));
+  const tables = {half: [], deceptive: [], final: []};
   const homes = chain.chords.filter(isHome).map(chord => chord.index);
   const roots = vocabulary.map(chord => chord.semitones);
   const running = new Float64Array(vocabulary.length);
@@ -66,7 +64,7 @@ function createWalker(chain, longestPhrase, random) {
   }
 
   function addPhrase(walk, {length, ending, restates, kept}) {
-    const reach = reachOf(ending);
+    const reach = extendReach(tables[ending], chain, ENDINGS[ending], length);
     let isEchoing = restates >= 0;
     for (let slot = 0; slot < length; slot++) {
       const ahead = reach[length - 1 - slot];
@@ -92,12 +90,14 @@ function createWalker(chain, longestPhrase, random) {
   };
 }
 
-// Draws different progressions, phrase by phrase. Five slots or more always allow `atLeast`.
+// Draws different progressions, phrase by phrase. Where the pauses leave too few, as in six bars
+// of Lydian, the rest are one long phrase: five slots or more then always allow `atLeast`.
 export function drawLongWalks(chain, lengths, atLeast, random) {
-  const walkThrough = createWalker(chain, Math.max(...lengths), random);
+  const slots = lengths.reduce((sum, length) => sum + length);
+  const walkThrough = createWalker(chain, random);
   const walks = new Map();
   for (let draw = 0; draw < DRAWS || walks.size < atLeast; draw++) {
-    const walk = walkThrough(planPhrases(lengths, random));
+    const walk = walkThrough(planPhrases(draw < DRAWS ? lengths : [slots], random));
     if (walk) walks.set(String.fromCharCode(...walk.map(chord => chord.index)), walk);
   }
   return [...walks.values()];
