@@ -1,8 +1,9 @@
 import {router} from 'expo-router';
-import {useCallback, useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {keyName} from '~/common/keyName';
+import {useLatestCallback} from '~/common/useLatestCallback';
 import {changeMelody, suggestKey} from '~/music/editing/melodyEdits';
 import {BAR_RANGE} from '~/music/limits';
 import {harmonizeMelody} from '~/music/melody/harmonizeMelody';
@@ -12,16 +13,6 @@ import {redo, selectCanRedo, selectCanUndo, undo} from '~/redux/projects';
 import {useAudition} from './useAudition';
 import {useImport} from './useImport';
 import {usePlayback} from './usePlayback';
-
-// Keeps one identity while calling the newest `handler`, so that drawing a note does not render
-// the page's memoised buttons again.
-function useSteady(handler) {
-  const newest = useRef(handler);
-  useLayoutEffect(() => {
-    newest.current = handler;
-  });
-  return useCallback((...args) => newest.current(...args), []);
-}
 
 // The Melody page's behaviour, for the project and `edit` that useMelodyProject gives.
 export function useMelody(tune, edit) {
@@ -58,15 +49,15 @@ export function useMelody(tune, edit) {
       bars,
       musicKey,
       tuneNumber,
-      onChange: useSteady(notes => edit(changeMelody(tune, notes))),
-      onSound: useSteady(pitch => audition([pitch])),
+      onChange: useLatestCallback(notes => edit(changeMelody(tune, notes))),
+      onSound: useLatestCallback(pitch => audition([pitch])),
     },
     keyChoice: {
       musicKey,
       suggestedName: suggestion && keyName(t, suggestion),
       keyChosen,
-      chooseKey: useSteady(patch => edit({...musicKey, ...patch, keyChosen: true})),
-      followSuggestion: useSteady(() => edit({...suggestion, keyChosen: false})),
+      chooseKey: useLatestCallback(patch => edit({...musicKey, ...patch, keyChosen: true})),
+      followSuggestion: useLatestCallback(() => edit({...suggestion, keyChosen: false})),
     },
     options: {
       tempo,
@@ -76,19 +67,19 @@ export function useMelody(tune, edit) {
       tension,
       bars,
       fewestBars,
-      setBars: useSteady(count => edit({bars: count}, {merge: 'bars'})),
-      setTempo: useSteady(bpm => edit({tempo: bpm}, {merge: 'tempo'})),
-      setHarmony: useSteady(patch => edit(patch, {merge: Object.keys(patch).join()})),
+      setBars: useLatestCallback(count => edit({bars: count}, {merge: 'bars'})),
+      setTempo: useLatestCallback(bpm => edit({tempo: bpm}, {merge: 'tempo'})),
+      setHarmony: useLatestCallback(patch => edit(patch, {merge: Object.keys(patch).join()})),
     },
     actions: {
       canUndo,
       canRedo,
-      onUndo: useSteady(() => dispatch(undo(id))),
-      onRedo: useSteady(() => dispatch(redo(id))),
-      onImport: useSteady(importing.start),
+      onUndo: useLatestCallback(() => dispatch(undo(id))),
+      onRedo: useLatestCallback(() => dispatch(redo(id))),
+      onImport: useLatestCallback(importing.start),
     },
     importing,
     playback,
-    harmonize: useSteady(harmonize),
+    harmonize: useLatestCallback(harmonize),
   };
 }

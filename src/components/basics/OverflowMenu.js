@@ -19,19 +19,22 @@ export function OverflowMenu({label, getItems, style}) {
   const button = useRef(null);
   const close = () => {
     setOpen(false);
-    button.current?.focus();
+    button.current?.focus({preventScroll: true});
   };
   return (
     <View style={style}>
       <IconButton ref={button} icon={faEllipsis} label={label} onPress={() => setOpen(true)} />
-      {isOpen && <OpenMenu label={label} items={getItems()} onClose={close} />}
+      {isOpen && (
+        <OpenMenu label={label} items={getItems()} onClose={close} onGone={() => setOpen(false)} />
+      )}
     </View>
   );
 }
 
 const takeFocus = view => view?.focus({preventScroll: true});
 
-function OpenMenu({label, items, onClose}) {
+// `onGone` comes late, by when a dialog may hold the focus.
+function OpenMenu({label, items, onClose, onGone}) {
   const menu = useRef(null);
   useEffect(() => {
     menu.current.open();
@@ -42,7 +45,7 @@ function OpenMenu({label, items, onClose}) {
   });
 
   return (
-    <Menu ref={menu} style={StyleSheet.absoluteFill} onClose={onClose}>
+    <Menu ref={menu} style={StyleSheet.absoluteFill} onClose={onGone}>
       <MenuTrigger disabled customStyles={{TriggerTouchableComponent: View}} />
       <MenuOptions optionsContainerStyle={CARD}>
         <Items ref={takeFocus} role="menu" aria-label={label} tabIndex={-1}>

@@ -5,6 +5,9 @@ import {colors} from '~/common/theme';
 import {Fill} from './Layout';
 import {Toasts} from './Toasts';
 
+// A browser's focus trap lands here first, and would outline the whole screen.
+const BEHIND = [StyleSheet.absoluteFill, {outlineWidth: 0, outlineStyle: 'solid'}];
+
 // Covers the page and holds focus. Escape and Android's back button call `onClose`.
 export function ModalLayer({label, onClose, children}) {
   return (
@@ -28,7 +31,7 @@ export function Scrim({onPress, children}) {
   return (
     <Dimmed behavior="padding">
       <Fill>
-        <Pressable style={StyleSheet.absoluteFill} aria-hidden tabIndex={-1} onPress={onPress} />
+        <Pressable style={BEHIND} aria-hidden tabIndex={-1} onPress={onPress} />
         {children}
       </Fill>
     </Dimmed>

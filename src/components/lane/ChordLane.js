@@ -36,7 +36,7 @@ export function ChordLane(props) {
     () => layOutLane(chords, timeline.totalBeats, laneWidth),
     [chords, laneWidth, timeline.totalBeats],
   );
-  const {scroller, drawnOf} = useLaneScroll(laneWidth);
+  const {scrollRef, scroller, drawnOf} = useLaneScroll(laneWidth);
   const {gesture, drag, fingerX, lockRef} = useTileDrag({layout, laneWidth, scroller, onMove});
 
   const reveal = useLatestCallback(index => {
@@ -72,7 +72,7 @@ export function ChordLane(props) {
         <GestureDetector gesture={gesture} touchAction="pan-x">
           <Fill collapsable={false}>
             <ScrollView
-              ref={scroller.attach}
+              ref={scrollRef}
               testID="chord-lane"
               horizontal
               keyboardShouldPersistTaps="handled"

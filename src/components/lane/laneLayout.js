@@ -10,7 +10,7 @@ const NARROWEST_SLOT = 88;
 
 // A slot is a tile's place, {left, width}, gap included. A short piece stretches to fill the lane.
 export function layOutLane(chords, totalBeats, laneWidth) {
-  const beatWidth = clamp(Math.floor(laneWidth / totalBeats), BEAT_WIDTH);
+  const beatWidth = clamp(Math.floor((4 * laneWidth) / totalBeats) / 4, BEAT_WIDTH);
   let left = 0;
   const slots = chords.map(({durationBeats}) => {
     const slot = {left, width: Math.max(NARROWEST_SLOT, durationBeats * beatWidth)};

@@ -18,9 +18,6 @@ export function useLaneScroll(laneWidth) {
       track(x);
     };
     return {
-      attach(scrollView) {
-        view.current = scrollView;
-      },
       onScroll: event => track(event.nativeEvent.contentOffset.x),
       offset: () => offset.current,
       scrollTo,
@@ -37,5 +34,5 @@ export function useLaneScroll(laneWidth) {
     const left = Math.min(step * STEP, Math.max(0, contentWidth - laneWidth));
     return {from: left - STEP, to: left + laneWidth + 2 * STEP};
   };
-  return {scroller, drawnOf};
+  return {scrollRef: view, scroller, drawnOf};
 }
