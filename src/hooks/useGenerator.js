@@ -1,8 +1,8 @@
 import {router} from 'expo-router';
-import {useCallback, useMemo} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import {useLatestCallback} from '~/common/useLatestCallback';
+import {useStableActions} from '~/common/useLatestCallback';
 import {buildTimeline} from '~/music/timeline';
 import {
   changeInputs,
@@ -47,11 +47,13 @@ export function useGenerator() {
     isStale: useSelector(selectIsStale),
     symbolStyle: useSelector(selectSettings).symbolStyle,
     playback: usePlayback(timeline, {restartOnChange: true}),
-    changeInputs: useCallback(changes => dispatch(changeInputs(changes)), [dispatch]),
-    generate: () => dispatch(generate()),
-    regenerate: () => dispatch(showNextCandidate()),
-    hearChord: useLatestCallback(index => audition(candidate.chords[index].voicedNotes)),
-    keep: () => openInEditor(shown),
-    buildByHand: () => openInEditor(inputs),
+    ...useStableActions({
+      changeInputs: changes => dispatch(changeInputs(changes)),
+      generate: () => dispatch(generate()),
+      regenerate: () => dispatch(showNextCandidate()),
+      hearChord: index => audition(candidate.chords[index].voicedNotes),
+      keep: () => openInEditor(shown),
+      buildByHand: () => openInEditor(inputs),
+    }),
   };
 }

@@ -2,6 +2,7 @@ import {Note} from 'tonal';
 import {BEATS_PER_BAR} from './limits.js';
 import {describeChord, spellLoneNote} from './theory/describe.js';
 import {spellKey} from './theory/key.js';
+import {degreeAt} from './theory/modes.js';
 import {pitchClass} from './theory/pitch.js';
 import {barsNeeded, endBeat} from './time.js';
 
@@ -13,20 +14,29 @@ function spelledPitch(midi, name) {
   return {midi, step: letter, alter: alt, octave: Math.floor((midi - alt) / 12) - 1};
 }
 
-function spellPitch(key, midi, spelling) {
+function nameInChord(midi, spelling) {
   const isThisPitch = name => name && Note.get(name).chroma === pitchClass(midi);
-  const inChord = spelling && [...spelling.tones, spelling.bass].find(isThisPitch);
-  return spelledPitch(midi, inChord ?? spellLoneNote(key, midi));
+  return spelling && [...spelling.tones, spelling.bass].find(isThisPitch);
+}
+
+// A chromatic note that rises a semitone is the next note's leading tone: D C♯ D, not D D♭ D.
+function nameOutsideChord(key, midi, nextMidi) {
+  const isChromatic = !degreeAt(key.mode, pitchClass(midi - key.tonic));
+  if (!isChromatic || nextMidi !== midi + 1) return spellLoneNote(key, midi);
+  const leadingTone = Note.transpose(spellLoneNote(key, nextMidi), '-2m');
+  return Math.abs(Note.get(leadingTone).alt) > 1 ? spellLoneNote(key, midi) : leadingTone;
 }
 
 function spellMelody(key, melody, chords) {
   let under = 0;
   return [...melody]
     .sort((a, b) => a.startBeat - b.startBeat)
-    .map(({pitch, startBeat, durationBeats, velocity}) => {
+    .map(({pitch, startBeat, durationBeats, velocity}, index, notes) => {
       while (under < chords.length && endBeat(chords[under]) <= startBeat) under++;
-      const pitches = [spellPitch(key, pitch, chords[under]?.spelling)];
-      return {startBeat, durationBeats, velocity, pitches};
+      const name =
+        nameInChord(pitch, chords[under]?.spelling) ??
+        nameOutsideChord(key, pitch, notes[index + 1]?.pitch);
+      return {startBeat, durationBeats, velocity, pitches: [spelledPitch(pitch, name)]};
     });
 }
 
@@ -42,7 +52,9 @@ export function buildTimeline(project) {
       startBeat: chord.startBeat,
       durationBeats: chord.durationBeats,
       velocity: CHORD_VELOCITY,
-      pitches: chord.voicedNotes.map(midi => spellPitch(project, midi, spelling)),
+      pitches: chord.voicedNotes.map(midi =>
+        spelledPitch(midi, nameInChord(midi, spelling) ?? spellLoneNote(project, midi)),
+      ),
       spelling,
     };
   });

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import styled from 'styled-components/native';
 import {colors, radii, sizes, space} from '~/common/theme';
 import {Icon} from './Icon';
@@ -11,7 +12,7 @@ const LOOKS = {
   danger: {ground: colors.danger, ink: colors.onPrimary},
 };
 
-export function Button({label, icon, look = 'solid', ...rest}) {
+export const Button = memo(function Button({label, icon, look = 'solid', ...rest}) {
   const {ground, ink} = LOOKS[look];
   return (
     <Frame label={label} $ground={ground} {...rest}>
@@ -19,7 +20,7 @@ export function Button({label, icon, look = 'solid', ...rest}) {
       <Label $ink={ink}>{label}</Label>
     </Frame>
   );
-}
+});
 
 const Frame = styled(Touchable)`
   flex-direction: row;

@@ -1,7 +1,7 @@
 import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Menu, MenuOptions, MenuTrigger} from 'react-native-popup-menu';
+import {Menu, MenuOptions, MenuTrigger, renderers} from 'react-native-popup-menu';
 import styled from 'styled-components/native';
 import {colors, radii, shadows, sizes, space} from '~/common/theme';
 import {useKeyDown} from '~/common/useKeyDown';
@@ -31,7 +31,13 @@ export function OverflowMenu({label, getItems, style}) {
   );
 }
 
-const takeFocus = view => view?.focus({preventScroll: true});
+function MenuList(props) {
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.focus({preventScroll: true});
+  }, []);
+  return <Items ref={list} role="menu" tabIndex={-1} {...props} />;
+}
 
 // `onGone` comes late, by when a dialog may hold the focus.
 function OpenMenu({label, items, onClose, onGone}) {
@@ -45,10 +51,14 @@ function OpenMenu({label, items, onClose, onGone}) {
   });
 
   return (
-    <Menu ref={menu} style={StyleSheet.absoluteFill} onClose={onGone}>
+    <Menu
+      ref={menu}
+      renderer={renderers.NotAnimatedContextMenu}
+      style={StyleSheet.absoluteFill}
+      onClose={onGone}>
       <MenuTrigger disabled customStyles={{TriggerTouchableComponent: View}} />
       <MenuOptions optionsContainerStyle={CARD}>
-        <Items ref={takeFocus} role="menu" aria-label={label} tabIndex={-1}>
+        <MenuList aria-label={label}>
           {items.map(({label: text, icon, onSelect, disabled, danger}) => (
             <Item
               key={text}
@@ -63,7 +73,7 @@ function OpenMenu({label, items, onClose, onGone}) {
               <ItemText $danger={danger}>{text}</ItemText>
             </Item>
           ))}
-        </Items>
+        </MenuList>
       </MenuOptions>
     </Menu>
   );
@@ -72,6 +82,7 @@ function OpenMenu({label, items, onClose, onGone}) {
 const Items = styled.View`
   padding: 6px 0;
   outline-width: 0;
+  outline-style: solid;
 `;
 
 const Item = styled(Touchable)`

@@ -1,6 +1,7 @@
 import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {space} from '~/common/theme';
 import {Choice} from '../basics/Choice';
 import {Column, Row, WrappingRow} from '../basics/Layout';
 import {Dial} from '../dial/Dial';
@@ -79,4 +80,5 @@ const Voicings = styled(VoicingChoice)`
 
 const Dials = styled(Row)`
   align-items: flex-start;
+  margin-top: ${space.tight}px;
 `;

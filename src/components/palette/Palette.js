@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {space} from '~/common/theme';
@@ -29,6 +29,17 @@ function useChipWidth() {
   // The margin leaves room for a desktop browser's scrollbar.
   const usable = room - space.phoneGutter + CHIP_GAP;
   return Math.floor(usable / Math.floor(usable / (NARROWEST_CHIP + CHIP_GAP))) - CHIP_GAP;
+}
+
+// The sheet shows at once, and its groups follow in pairs, a frame apart, while it slides in.
+function useGrowingCount(total) {
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (count >= total) return undefined;
+    const frame = requestAnimationFrame(() => setCount(count + 2));
+    return () => cancelAnimationFrame(frame);
+  }, [count, total]);
+  return count;
 }
 
 // Chooses the chord for slot `index`; the slot after the last chord appends.
@@ -73,7 +84,7 @@ export function Palette({project, index, symbolStyle, clearTop, onHear, onCommit
           {...{chord, symbolStyle, onPick}}
           width={chipWidth}
           isPicked={Boolean(picked) && idOf(picked) === idOf(chord)}
-          fitsBest={bestFits.includes(chord)}
+          bestFitHint={bestFits.includes(chord) ? t('editor.bestFit') : undefined}
         />
       ))}
     </Chips>
@@ -90,8 +101,36 @@ export function Palette({project, index, symbolStyle, clearTop, onHear, onCommit
       return {value: pitch, text, label: t(labelKey, {note: text})};
     });
 
-  // The sheet shows at once; its hundred buttons follow while it slides in.
-  const isFilled = useDeferredValue(true, false);
+  const sections = [
+    ...groups.map(({name, chords}) => group(name, chips(chords, pickListed))),
+    group(
+      'any',
+      <>
+        <Choice
+          symbols
+          hideLabel
+          label={t('editor.root')}
+          columns={isPhone ? 6 : undefined}
+          options={noteOptions('editor.rootNote')}
+          value={root}
+          onChange={setRoot}
+        />
+        {chips(onRoot, pickAny)}
+      </>,
+    ),
+    group(
+      'bass',
+      <Choice
+        symbols
+        hideLabel
+        label={t('editor.groups.bass')}
+        options={[{value: null, text: t('editor.rootInBass')}, ...noteOptions('editor.bassNote')]}
+        value={picked ? picked.bass : (chosenBass ?? null)}
+        onChange={pickBass}
+      />,
+    ),
+  ];
+  const shownCount = useGrowingCount(sections.length);
   const pickedSymbol =
     picked && chordSymbol(describeChord(project, picked, next).spelling, symbolStyle);
   const title = current ? t('editor.chordNumber', {number: index + 1}) : t('editor.newChord');
@@ -117,40 +156,7 @@ export function Palette({project, index, symbolStyle, clearTop, onHear, onCommit
         </Star>
         <Caption id={BEST_FIT_LEGEND_ID}>{t('editor.bestFit')}</Caption>
       </Legend>
-      {isFilled && (
-        <>
-          {groups.map(({name, chords}) => group(name, chips(chords, pickListed)))}
-          {group(
-            'any',
-            <>
-              <Choice
-                symbols
-                hideLabel
-                label={t('editor.root')}
-                columns={isPhone ? 6 : undefined}
-                options={noteOptions('editor.rootNote')}
-                value={root}
-                onChange={setRoot}
-              />
-              {chips(onRoot, pickAny)}
-            </>,
-          )}
-          {group(
-            'bass',
-            <Choice
-              symbols
-              hideLabel
-              label={t('editor.groups.bass')}
-              options={[
-                {value: null, text: t('editor.rootInBass')},
-                ...noteOptions('editor.bassNote'),
-              ]}
-              value={picked ? picked.bass : (chosenBass ?? null)}
-              onChange={pickBass}
-            />,
-          )}
-        </>
-      )}
+      {sections.slice(0, shownCount)}
     </Sheet>
   );
 }

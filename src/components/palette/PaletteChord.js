@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {fitFontSize} from '~/common/fitText';
 import {colors, functionColors, radii} from '~/common/theme';
@@ -10,8 +9,7 @@ import {Touchable} from '../basics/Touchable';
 export const BEST_FIT_LEGEND_ID = 'best-fit-legend';
 
 export const PaletteChord = memo(function PaletteChord(props) {
-  const {chord, symbolStyle, width, isPicked, fitsBest, onPick} = props;
-  const {t} = useTranslation();
+  const {chord, symbolStyle, width, isPicked, bestFitHint, onPick} = props;
   const symbol = chordSymbol(chord.spelling, symbolStyle);
   const color = isPicked ? colors.onPrimary : colors.ink;
   const backgroundColor = isPicked ? colors.primaryDeep : functionColors[chord.function].fill;
@@ -25,13 +23,13 @@ export const PaletteChord = memo(function PaletteChord(props) {
       label={symbol}
       aria-pressed={isPicked}
       accessibilityState={{selected: isPicked}}
-      aria-describedby={fitsBest ? BEST_FIT_LEGEND_ID : undefined}
-      accessibilityHint={fitsBest ? t('editor.bestFit') : undefined}
+      aria-describedby={bestFitHint ? BEST_FIT_LEGEND_ID : undefined}
+      accessibilityHint={bestFitHint}
       style={{width, backgroundColor}}
       onPress={() => onPick(chord)}>
       {line(symbol, 16)}
       {line(chord.romanNumeral, 12)}
-      {fitsBest && <CornerStar allowFontScaling={false}>★</CornerStar>}
+      {bestFitHint && <CornerStar allowFontScaling={false}>★</CornerStar>}
     </Chip>
   );
 });

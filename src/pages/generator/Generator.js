@@ -1,6 +1,6 @@
 import {faMusic} from '@fortawesome/free-solid-svg-icons/faMusic';
 import {useIsFocused} from 'expo-router';
-import {useRef, useState} from 'react';
+import {memo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, ScrollView} from 'react-native';
 import styled from 'styled-components/native';
@@ -132,7 +132,7 @@ const Actions = styled(WrappingRow)`
   margin-top: ${space.gap}px;
 `;
 
-const Action = styled(Button)`
+const Action = memo(styled(Button)`
   flex-grow: 1;
   min-height: 52px;
-`;
+`);

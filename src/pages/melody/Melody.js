@@ -136,7 +136,7 @@ const WideKeyChoice = styled(KeyChoice)`
   flex: 1;
 `;
 
-const Harmonize = styled(memo(Button))`
+const Harmonize = styled(Button)`
   flex-grow: 1;
   flex-shrink: 1;
 `;
