@@ -2,6 +2,7 @@ import {memo, useCallback, useEffect, useState} from 'react';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import styled from 'styled-components/native';
+import {useScrollLock} from '~/common/useScrollLock';
 import {Caption, Strong, Title} from '../basics/Text';
 import {DialFace} from './DialFace';
 import {DIAL_SIZE, limit} from './geometry';
@@ -35,6 +36,10 @@ export const Dial = memo(function Dial({label, value, marks, describe, onChange}
   );
   const gesture = useDialGesture(position, setTurningTo, release);
 
+  // Otherwise Chromium treats a quick drag as a fling, and swallows the next tap to stop it.
+  const {ref, lock} = useScrollLock();
+  useEffect(() => lock(), [lock]);
+
   const stepByKey = event => {
     if (!KEY_STEPS[event.key]) return;
     event.preventDefault();
@@ -46,6 +51,7 @@ export const Dial = memo(function Dial({label, value, marks, describe, onChange}
     <Frame>
       <GestureDetector gesture={gesture}>
         <Knob
+          ref={ref}
           accessible
           collapsable={false}
           tabIndex={0}
