@@ -18,7 +18,7 @@ export const en = {
   keyButton: 'Key: {{key}}',
   setup: 'Key, tempo and voicing',
   transposeHint:
-    'A new tonic transposes the music. A new mode changes the numerals and the Palette.',
+    'A new tonic transposes the music. A new mode keeps the chords and changes the Palette.',
   chordNumber: 'Chord {{number}}',
   newChord: 'New chord',
   replace: 'Replace',
@@ -58,7 +58,8 @@ export const es = {
   key: 'Tonalidad',
   keyButton: 'Tonalidad: {{key}}',
   setup: 'Tonalidad, tempo y disposición',
-  transposeHint: 'Otra tónica transporta la música. Otro modo cambia los grados y la paleta.',
+  transposeHint:
+    'Otra tónica transporta la música. Otro modo conserva los acordes y cambia la paleta.',
   chordNumber: 'Acorde {{number}}',
   newChord: 'Nuevo acorde',
   replace: 'Sustituir',
