@@ -1,7 +1,7 @@
 import {router, useLocalSearchParams} from 'expo-router';
 import {useCallback, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {DEFAULT_INPUTS} from '~/music/inputs';
+import {startingInputs} from '~/music/inputs';
 import {createProject, editProject, selectProject} from '~/redux/projects';
 import {selectSettings} from '~/redux/settings';
 import {useProject} from './useProject';
@@ -14,7 +14,7 @@ export function useMelodyProject() {
   const opened = useProject({isOptional: true});
   const {defaultVoicing, defaultLength} = useSelector(selectSettings);
   const [draft, setDraft] = useState({
-    ...DEFAULT_INPUTS,
+    ...startingInputs('harmonization'),
     kind: 'harmonization',
     voicing: defaultVoicing,
     bars: defaultLength,

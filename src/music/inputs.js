@@ -1,4 +1,4 @@
-// Where the Generator and a new project start.
+// Where the Generator starts.
 export const DEFAULT_INPUTS = {
   tonic: 0,
   spellFlats: false,
@@ -10,3 +10,7 @@ export const DEFAULT_INPUTS = {
   tension: 30,
   tempo: 100,
 };
+
+// With sevenths allowed, the strong-beat rule picks them just to hold a passing note.
+export const startingInputs = kind =>
+  kind === 'harmonization' ? {...DEFAULT_INPUTS, tension: 0} : DEFAULT_INPUTS;

@@ -1,7 +1,7 @@
 import {i18n} from '~/common/i18n';
 import {nameProblem} from '~/common/names';
 import {reviseProject} from '~/music/editing/revise';
-import {DEFAULT_INPUTS} from '~/music/inputs';
+import {startingInputs} from '~/music/inputs';
 import {BEATS_PER_BAR, MAX_CHORDS} from '~/music/limits';
 import {isSameChord} from '~/music/theory/qualities';
 import {saveNow, saveSoon} from './autosave';
@@ -26,7 +26,7 @@ export function createProject(fields = {}) {
     const {defaultVoicing, defaultLength} = selectSettings(getState());
     const blank = {
       kind: 'progression',
-      ...DEFAULT_INPUTS,
+      ...startingInputs(fields.kind),
       voicing: defaultVoicing,
       bars: defaultLength,
       timeSigNum: BEATS_PER_BAR,

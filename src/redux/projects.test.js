@@ -27,6 +27,11 @@ function undoAll(app) {
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2026-06-01T00:00:00Z')}));
 
+test('a new harmonization starts with plain triads', async () => {
+  const app = await startApp();
+  expect(app.project(app.dispatch(createProject({kind: 'harmonization'}))).tension).toBe(0);
+});
+
 test('a new project has the defaults, voiced chords and a free name', async () => {
   const app = await startApp();
   app.dispatch(changeSettings({defaultVoicing: 'open'}));
