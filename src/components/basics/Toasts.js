@@ -4,6 +4,8 @@ import styled from 'styled-components/native';
 import {colors, radii, space} from '~/common/theme';
 import {Body, Strong} from './Text';
 
+const ABOVE_TRANSPORT = 96;
+
 const LOOKS = {
   notice: ({text1, text2, isVisible}) =>
     isVisible && (
@@ -16,8 +18,15 @@ const LOOKS = {
 
 // Where showToast appears. A modal needs its own, since it covers the root's.
 export function Toasts() {
-  const {top} = useSafeAreaInsets();
-  return <Toast config={LOOKS} topOffset={top + space.gap} visibilityTime={6000} />;
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <Toast
+      config={LOOKS}
+      position="bottom"
+      bottomOffset={bottom + ABOVE_TRANSPORT}
+      visibilityTime={6000}
+    />
+  );
 }
 
 const Bubble = styled.View`
