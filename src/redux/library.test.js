@@ -59,7 +59,7 @@ test('a project opens and saves though the library failed to load', async () => 
   expect((await app.restart()).names()).toEqual(['Renamed', ...THREE]);
 });
 
-test('1,000 projects are listed from the index alone, also after a session of work', async () => {
+test('1,000 projects are listed from the index alone, also after edits', async () => {
   const projects = manyProjects(1000);
   const app = await startApp(storageWith(projects));
   expect(app.storage.calls).toEqual(INDEX_ALONE);
