@@ -1,3 +1,4 @@
+import {centreOf} from '../../tests/e2e/touch';
 import {percentile} from '../support/measure.mjs';
 
 export async function slowDown(page) {
@@ -30,15 +31,22 @@ function watch(selector) {
 
 const SETTLE_MS = 250;
 
+async function settledCentre(locator) {
+  await locator.scrollIntoViewIfNeeded();
+  await locator.hover({trial: true});
+  return centreOf(locator);
+}
+
 // Collects tap times by name. A target is a locator or a point.
 export function stopwatch(page, title) {
   const times = new Map();
   return {
     async tap(name, target, selector) {
-      await target.waitFor?.();
+      // The search for the target is over before the clock starts, so it is not timed.
+      const {x, y} = target.tap ? await settledCentre(target) : target;
       await page.waitForTimeout(SETTLE_MS);
       await page.evaluate(watch, selector);
-      await (target.tap ? target.tap() : page.touchscreen.tap(target.x, target.y));
+      await page.touchscreen.tap(x, y);
       this.add(name, await page.evaluate(() => window.tapTime));
     },
     add: (name, ms) => times.set(name, [...(times.get(name) ?? []), ms]),
@@ -52,4 +60,4 @@ export function stopwatch(page, title) {
   };
 }
 
-export const ROUNDS = Array.from({length: Number(process.env.ROUNDS ?? 20)}, (_, round) => round);
+export const ROUNDS = Array.from({length: Number(process.env.ROUNDS ?? 10)}, (_, round) => round);

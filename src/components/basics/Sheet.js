@@ -1,10 +1,13 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
+import {createContext, memo, use} from 'react';
 
 import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {colors, fontSizes, radii, space} from '~/common/theme';
+import {useLatestCallback} from '~/common/useLatestCallback';
 import {useScreenSize} from '~/common/useScreenSize';
 import {IconButton} from './IconButton';
 import {Row, WrappingRow} from './Layout';
@@ -24,18 +27,20 @@ export function Sheet(props) {
 
 // The same, for a route that is a transparent modal already. It is `height` high where that fits,
 // and leaves `clearTop` of the screen in sight.
-export function RouteSheet({
-  title,
-  detail,
-  action,
-  height,
-  maxWidth = 640,
-  clearTop = 0,
-  onClose,
-  children,
-}) {
-  const {t} = useTranslation();
-  const {width, gutter} = useScreenSize();
+export function RouteSheet({height, maxWidth = 640, clearTop = 0, ...content}) {
+  const onClose = useLatestCallback(content.onClose);
+  return (
+    <Content value={content}>
+      <Slider {...{height, maxWidth, clearTop, onClose}} />
+    </Content>
+  );
+}
+
+// BottomSheet is slow to render, so changing content passes around it.
+const Content = createContext(null);
+
+const Slider = memo(function Slider({height, maxWidth, clearTop, onClose}) {
+  const {width} = useScreenSize();
   const {top, bottom} = useSafeAreaInsets();
   return (
     <Scrim onPress={onClose}>
@@ -53,25 +58,37 @@ export function RouteSheet({
         backgroundComponent={Paper}
         handleComponent={Handle}
         onClose={onClose}>
-        <Row style={{paddingHorizontal: gutter, paddingBottom: space.tight}}>
-          <Titles>
-            <Heading role="heading">{title}</Heading>
-            {detail ? <Detail>{detail}</Detail> : null}
-          </Titles>
-          <IconButton icon={faXmark} label={t('basics.close')} onPress={onClose} />
-          {action}
-        </Row>
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{
-            gap: space.phoneGutter,
-            paddingHorizontal: gutter,
-            paddingBottom: bottom + gutter,
-          }}>
-          {children}
-        </BottomSheetScrollView>
+        <SheetContent />
       </BottomSheet>
     </Scrim>
+  );
+});
+
+function SheetContent() {
+  const {title, detail, action, onClose, children} = use(Content);
+  const {t} = useTranslation();
+  const {gutter} = useScreenSize();
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <>
+      <Row style={{paddingHorizontal: gutter, paddingBottom: space.tight}}>
+        <Titles>
+          <Heading role="heading">{title}</Heading>
+          {detail ? <Detail>{detail}</Detail> : null}
+        </Titles>
+        <IconButton icon={faXmark} label={t('basics.close')} onPress={onClose} />
+        {action}
+      </Row>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          gap: space.phoneGutter,
+          paddingHorizontal: gutter,
+          paddingBottom: bottom + gutter,
+        }}>
+        {children}
+      </ScrollView>
+    </>
   );
 }
 

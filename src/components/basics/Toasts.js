@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import styled from 'styled-components/native';
@@ -17,7 +18,7 @@ const LOOKS = {
 };
 
 // Where showToast appears. A modal needs its own, since it covers the root's.
-export function Toasts() {
+export const Toasts = memo(function Toasts() {
   const {bottom} = useSafeAreaInsets();
   return (
     <Toast
@@ -27,7 +28,7 @@ export function Toasts() {
       visibilityTime={6000}
     />
   );
-}
+});
 
 const Bubble = styled.View`
   gap: 2px;
