@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import {colors, radii, sizes, space} from '~/common/theme';
 import {useScreenSize} from '~/common/useScreenSize';
 import {Dialog} from '~/components/basics/Dialog';
+import {Meter} from '~/components/basics/Meter';
 import {Body, Caption, Strong} from '~/components/basics/Text';
 import {Touchable} from '~/components/basics/Touchable';
 
@@ -23,15 +24,16 @@ function Progress({fraction}) {
   const {t} = useTranslation();
   const percent = Math.round(fraction * 100);
   return (
-    <Track
+    <Meter
+      percent={percent}
+      height={8}
       accessible
       role="progressbar"
       aria-label={t('melody.reading')}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={percent}>
-      <Done style={{width: `${percent}%`}} />
-    </Track>
+      aria-valuenow={percent}
+    />
   );
 }
 
@@ -50,16 +52,6 @@ function Parts({parts, onChoose}) {
   };
   return <List data={parts} renderItem={renderPart} style={{maxHeight: height * 0.45}} />;
 }
-
-const Track = styled.View`
-  height: 8px;
-  border-radius: 4px;
-  background-color: ${colors.line};
-`;
-
-const Done = styled(Track)`
-  background-color: ${colors.primary};
-`;
 
 const List = styled.FlatList`
   flex-grow: 0;

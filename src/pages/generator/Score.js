@@ -1,8 +1,9 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
-import {colors, space} from '~/common/theme';
+import {space} from '~/common/theme';
 import {WrappingRow} from '~/components/basics/Layout';
+import {Meter} from '~/components/basics/Meter';
 import {Caption, Heading} from '~/components/basics/Text';
 
 const PARTS = ['flow', 'cadence', 'smoothness', 'variety'];
@@ -20,9 +21,7 @@ export const Score = memo(function Score({candidate: {score, parts}}) {
             <Caption>
               {t(`generator.parts.${name}`)} {Math.round(parts[name] * 100)}
             </Caption>
-            <Track>
-              <Level style={{width: `${parts[name] * 100}%`}} />
-            </Track>
+            <Meter percent={parts[name] * 100} height={4} />
           </Part>
         ))}
       </Parts>
@@ -46,14 +45,4 @@ const Parts = styled(WrappingRow)`
 const Part = styled.View`
   flex-grow: 1;
   gap: 4px;
-`;
-
-const Track = styled.View`
-  height: 4px;
-  border-radius: 2px;
-  background-color: ${colors.line};
-`;
-
-const Level = styled(Track)`
-  background-color: ${colors.primary};
 `;
