@@ -1,9 +1,9 @@
+import {button} from './chordPages';
 import AxeBuilder from '@axe-core/playwright';
 import {manyProjects} from '../fixtures/projects';
 import {expect, test} from './fixtures';
 import {seedStorage, storedProjects} from './seedStorage';
 
-const button = (page, name) => page.getByRole('button', {name, exact: true});
 const rows = page => page.getByTestId('project-row');
 
 async function choose(page, name, action) {

@@ -1,9 +1,10 @@
+import {button} from './chordPages';
 import {drag} from './touch';
 
 const BEAT_WIDTH = 80;
 const ROW_HEIGHT = 44;
 
-export const button = (page, name) => page.getByRole('button', {name, exact: true});
+export {button};
 
 export async function openBlankMelody(page) {
   await page.goto('/');

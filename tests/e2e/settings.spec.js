@@ -1,8 +1,8 @@
+import {button} from './chordPages';
 import {confirmExport, openExport} from './exportSheet';
 import {expect, test} from './fixtures';
 import {seedStorage} from './seedStorage';
 
-const button = (page, name) => page.getByRole('button', {name, exact: true});
 const radio = (page, name) => page.getByRole('radio', {name, exact: true});
 const heading = (page, name) => page.getByRole('heading', {name, exact: true});
 

@@ -1,3 +1,4 @@
+import {button} from './chordPages';
 import {readdirSync} from 'node:fs';
 import {SOUNDS} from '../../src/services/audio/sounds';
 import {expect, test} from './fixtures';
@@ -45,7 +46,6 @@ const samplesFetched = page =>
     () =>
       performance.getEntriesByType('resource').filter(({name}) => name.endsWith('.flac')).length,
   );
-const button = (page, name) => page.getByRole('button', {name, exact: true});
 const level = page => page.evaluate(() => window.heard.level());
 const expectSound = page => expect.poll(() => level(page), {intervals: [50]}).toBeGreaterThan(0.01);
 const expectSilence = page => expect.poll(() => level(page)).toBe(0);
