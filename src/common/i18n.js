@@ -1,6 +1,6 @@
 import {getLocales} from 'expo-localization';
 import {createInstance} from 'i18next';
-import {initReactI18next} from 'react-i18next';
+import {useSyncExternalStore} from 'react';
 import * as audio from './strings/audio';
 import * as basics from './strings/basics';
 import * as editor from './strings/editor';
@@ -39,11 +39,40 @@ const stringsIn = language =>
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+i18n.init({
   resources: Object.fromEntries(LANGUAGES.map(code => [code, {translation: stringsIn(code)}])),
   lng: deviceLanguage(),
   fallbackLng: 'en',
   initAsync: false,
+  nsSeparator: false,
   // React draws every value as text, so escaping would show as &amp;.
   interpolation: {escapeValue: false},
 });
+
+// Every tap looks up dozens of strings, so those that take no values are remembered.
+function translatorFor(language) {
+  const known = new Map();
+  function t(key, values) {
+    if (values) return i18n.t(key, values);
+    if (!known.has(key)) known.set(key, i18n.t(key));
+    return known.get(key);
+  }
+  return {t, language};
+}
+
+let translator = translatorFor(i18n.language);
+const readers = new Set();
+
+i18n.on('languageChanged', language => {
+  if (language === translator.language) return;
+  translator = translatorFor(language);
+  for (const reader of readers) reader();
+});
+
+function subscribe(reader) {
+  readers.add(reader);
+  return () => readers.delete(reader);
+}
+
+// Gives {t, language}.
+export const useTranslation = () => useSyncExternalStore(subscribe, () => translator);

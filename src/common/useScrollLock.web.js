@@ -6,6 +6,7 @@ function createLock() {
   return {
     ref(element) {
       element?.addEventListener('touchmove', holdStill, {passive: false});
+      element?.addEventListener('contextmenu', holdStill);
     },
     lock() {
       isLocked = true;
@@ -16,5 +17,5 @@ function createLock() {
   };
 }
 
-// Stops the browser from scrolling under a drag that starts inside the view given `ref`.
+// Stops the browser from scrolling, or opening its menu, under a drag that starts inside the view given `ref`.
 export const useScrollLock = () => useState(createLock)[0];

@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~/common/i18n';
 import {MAX_NAME_LENGTH, nameProblem} from '~/common/names';
 import {Button} from './basics/Button';
 import {Dialog} from './basics/Dialog';

@@ -1,7 +1,7 @@
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {colors} from '~/common/theme';
 import {Button} from './basics/Button';
 import {Notice} from './basics/Notice';
@@ -25,7 +25,7 @@ export function ProjectGate({project, failed, retry, title, onBack, children}) {
           )}
         </Notice>
       ) : (
-        <Spinner aria-label={t('basics.loading')} color={colors.primary} />
+        <Spinner accessible accessibilityLabel={t('basics.loading')} color={colors.primary} />
       )}
     </Page>
   );

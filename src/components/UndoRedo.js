@@ -1,6 +1,6 @@
 import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~/common/i18n';
 import {IconButton} from './basics/IconButton';
 
 export function UndoRedo({canUndo, canRedo, onUndo, onRedo}) {

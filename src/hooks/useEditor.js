@@ -1,7 +1,8 @@
 import {router} from 'expo-router';
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
+import {useTranslation} from '~/common/i18n';
+import {withProgress} from '~/common/progress';
 import {showToast} from '~/common/toast';
 import {useStableActions} from '~/common/useLatestCallback';
 import {
@@ -24,6 +25,7 @@ import {
   undo,
 } from '~/redux/projects';
 import {selectSettings} from '~/redux/settings';
+import {openPage} from './navigation';
 import {useAudition} from './useAudition';
 import {useEditorKeys} from './useEditorKeys';
 import {usePlayback} from './usePlayback';
@@ -82,8 +84,8 @@ export function useEditor(project) {
       setSheet(null);
     },
     closeSheet: () => setSheet(null),
-    openExport: () => router.push({pathname: '/export', params: {id}}),
-    openMelody: () => router.dismissTo({pathname: '/melody', params: {id}}),
+    openExport: () => openPage('/export', id),
+    openMelody: withProgress(() => router.dismissTo({pathname: '/melody', params: {id}})),
   });
 
   useEditorKeys({...actions, togglePlay: playback.togglePlay}, sheet === null);

@@ -1,6 +1,7 @@
 import {router, useLocalSearchParams, useNavigation} from 'expo-router';
 import {useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
+import {withProgress} from '~/common/progress';
 import {exportFileName} from '~/formats/fileName';
 import {writeMidi} from '~/formats/midi/writeMidi';
 import {writeMusicXml} from '~/formats/musicxml/writeMusicXml';
@@ -19,13 +20,12 @@ export function useExport() {
   const {symbolStyle} = useSelector(selectSettings);
   const [format, setFormat] = useState('midi');
   const [includeMelody, setIncludeMelody] = useState(true);
-  const [typedName, setName] = useState(null);
+  const [typedName, setName] = useState('');
   const [isSharing, setSharing] = useState(false);
   const [failure, setFailure] = useState(null);
   const isClosing = useRef(false);
 
-  const name = typedName ?? project?.name ?? '';
-  const fileName = project && exportFileName(name.trim() || project.name, project, format);
+  const fileName = project && exportFileName(typedName.trim() || project.name, project, format);
 
   function close() {
     // A share can end after a swipe, a tap or Android's back button has closed the sheet.
@@ -55,12 +55,11 @@ export function useExport() {
     setFormat,
     includeMelody,
     setIncludeMelody,
-    name,
     setName,
     fileName,
     isSharing,
     failure,
-    confirm,
+    confirm: () => withProgress(confirm)(),
     close,
   };
 }

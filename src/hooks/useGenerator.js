@@ -1,7 +1,8 @@
 import {router} from 'expo-router';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
+import {useTranslation} from '~/common/i18n';
+import {withProgress} from '~/common/progress';
 import {useStableActions} from '~/common/useLatestCallback';
 import {buildTimeline} from '~/music/timeline';
 import {
@@ -33,11 +34,11 @@ export function useGenerator() {
   const timeline = useMemo(() => (shown ? buildTimeline(shown) : null), [shown]);
   const audition = useAudition();
 
-  const openInEditor = fields => {
+  const openInEditor = withProgress(fields => {
     const name = t('generator.projectName');
     const id = dispatch(createProject({...fields, name, kind: 'progression'}));
     router.push({pathname: '/editor', params: {id}});
-  };
+  });
 
   return {
     inputs,
@@ -49,7 +50,7 @@ export function useGenerator() {
     playback: usePlayback(timeline, {restartOnChange: true}),
     ...useStableActions({
       changeInputs: changes => dispatch(changeInputs(changes)),
-      generate: () => dispatch(generate()),
+      generate: withProgress(() => dispatch(generate())),
       regenerate: () => dispatch(showNextCandidate()),
       hearChord: index => audition(candidate.chords[index].voicedNotes),
       keep: () => openInEditor(shown),

@@ -1,7 +1,7 @@
 import {router} from 'expo-router';
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
+import {useTranslation} from '~/common/i18n';
 import {showToast} from '~/common/toast';
 import {readMusicFileInSteps} from '~/formats/readMusicFile';
 import {MAX_FILE_BYTES} from '~/formats/refusal';

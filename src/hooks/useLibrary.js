@@ -1,11 +1,12 @@
-import {router, useIsFocused} from 'expo-router';
+import {useIsFocused} from 'expo-router';
 import {useEffect, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
+import {useTranslation} from '~/common/i18n';
 import {showToast} from '~/common/toast';
 import {deleteProject, duplicateProject, loadLibrary, selectLibraryStatus} from '~/redux/library';
 import {selectRows} from '~/redux/libraryState';
 import {renameProject} from '~/redux/projects';
+import {openPage} from './navigation';
 
 // The Library stays mounted under the Editor, where following each edit would only slow it down.
 // Gives null until the page has first been in front.
@@ -18,9 +19,9 @@ function useRowsWhileInFront() {
 }
 
 const START = {
-  newProgression: () => router.navigate('/generator'),
-  newHarmonization: () => router.navigate('/melody'),
-  openSettings: () => router.navigate('/settings'),
+  newProgression: () => openPage('/generator'),
+  newHarmonization: () => openPage('/melody'),
+  openSettings: () => openPage('/settings'),
 };
 
 export function useLibrary() {
@@ -47,7 +48,7 @@ export function useLibrary() {
       ...START,
       open({id, kind, chordCount}) {
         const isBareTune = kind === 'harmonization' && chordCount === 0;
-        router.navigate({pathname: isBareTune ? '/melody' : '/editor', params: {id}});
+        openPage(isBareTune ? '/melody' : '/editor', id);
       },
       askToRename: row => setStage({renaming: row}),
       askToDelete: row => setStage({deleting: row}),

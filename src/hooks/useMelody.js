@@ -1,8 +1,9 @@
 import {router} from 'expo-router';
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
+import {useTranslation} from '~/common/i18n';
 import {keyName} from '~/common/keyName';
+import {withProgress} from '~/common/progress';
 import {useLatestCallback} from '~/common/useLatestCallback';
 import {changeMelody, suggestKey} from '~/music/editing/melodyEdits';
 import {BAR_RANGE} from '~/music/limits';
@@ -80,6 +81,6 @@ export function useMelody(tune, edit) {
     },
     importing,
     playback,
-    harmonize: useLatestCallback(harmonize),
+    harmonize: useLatestCallback(withProgress(harmonize)),
   };
 }

@@ -89,7 +89,9 @@ test('the sheet holds keyboard focus, and Escape closes it even from the name fi
   page,
 }) => {
   await openSheetOf(page, TUNE);
-  const focusedInSheet = page.getByRole('dialog', {name: 'Export'}).locator(':focus');
+  const focusedInSheet = page
+    .getByRole('dialog', {name: 'Export'})
+    .and(page.locator(':focus-within'));
   for (let presses = 0; presses < 12; presses++) {
     await expect(focusedInSheet).toHaveCount(1);
     await page.keyboard.press('Tab');

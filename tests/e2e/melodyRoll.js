@@ -14,6 +14,7 @@ export async function openBlankMelody(page) {
 
 // The middle of a sixteenth, found as a user finds it: by the keys and the bar numbers.
 export async function cell(page, pitch, beat) {
+  await page.getByTestId('piano-roll').waitFor();
   const key = await page.getByTestId(`roll-key-${pitch}`).boundingBox();
   const bar = await page.getByTestId('roll-bar-1').boundingBox();
   return {x: bar.x + (beat + 0.125) * BEAT_WIDTH, y: key.y + key.height / 2};

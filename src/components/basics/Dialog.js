@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {colors, radii, space} from '~/common/theme';
 import {Button} from './Button';
 import {WrappingRow} from './Layout';

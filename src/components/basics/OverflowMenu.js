@@ -1,5 +1,5 @@
 import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
-import {useEffect, useRef, useState} from 'react';
+import {Component, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Menu, MenuOptions, MenuTrigger, renderers} from 'react-native-popup-menu';
 import styled from 'styled-components/native';
@@ -7,10 +7,17 @@ import {colors, radii, shadows, sizes, space} from '~/common/theme';
 import {useKeyDown} from '~/common/useKeyDown';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
+import {moveFocus} from './focus';
 import {Body} from './Text';
 import {Touchable} from './Touchable';
 
-const CARD = {width: 220, borderRadius: radii.menu, shadowOpacity: 0, boxShadow: shadows.raised};
+const CARD = {
+  width: 220,
+  borderRadius: radii.menu,
+  shadowOpacity: 0,
+  elevation: 0,
+  boxShadow: shadows.raised,
+};
 
 // A "…" button. `getItems()` gives [{label, icon, onSelect, disabled?, danger?}].
 // The menu is built only when opened, since lists show many of these.
@@ -19,7 +26,7 @@ export function OverflowMenu({label, getItems, style}) {
   const button = useRef(null);
   const close = () => {
     setOpen(false);
-    button.current?.focus({preventScroll: true});
+    moveFocus(button.current);
   };
   return (
     <View style={style}>
@@ -31,11 +38,18 @@ export function OverflowMenu({label, getItems, style}) {
   );
 }
 
+// The library keeps a closed menu on show until its backdrop has faded, but calls `close` at once.
+class Card extends Component {
+  state = {isClosed: false};
+  close = () => this.setState({isClosed: true});
+  render() {
+    return !this.state.isClosed && <renderers.NotAnimatedContextMenu {...this.props} />;
+  }
+}
+
 function MenuList(props) {
   const list = useRef(null);
-  useEffect(() => {
-    list.current.focus({preventScroll: true});
-  }, []);
+  useEffect(() => moveFocus(list.current), []);
   return <Items ref={list} role="menu" tabIndex={-1} {...props} />;
 }
 
@@ -51,11 +65,7 @@ function OpenMenu({label, items, onClose, onGone}) {
   });
 
   return (
-    <Menu
-      ref={menu}
-      renderer={renderers.NotAnimatedContextMenu}
-      style={StyleSheet.absoluteFill}
-      onClose={onGone}>
+    <Menu ref={menu} renderer={Card} style={StyleSheet.absoluteFill} onClose={onGone}>
       <MenuTrigger disabled customStyles={{TriggerTouchableComponent: View}} />
       <MenuOptions optionsContainerStyle={CARD}>
         <MenuList aria-label={label}>

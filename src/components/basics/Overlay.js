@@ -1,7 +1,8 @@
-import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
+import {Modal, Pressable, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import {colors} from '~/common/theme';
+import {KeyboardRoom} from './KeyboardRoom';
 import {Fill} from './Layout';
 import {Toasts} from './Toasts';
 
@@ -29,7 +30,7 @@ export function ModalLayer({label, onClose, children}) {
 // Dims the page, and keeps its children above the keyboard.
 export function Scrim({onPress, children}) {
   return (
-    <Dimmed behavior="padding">
+    <Dimmed>
       <Fill>
         <Pressable style={BEHIND} aria-hidden tabIndex={-1} onPress={onPress} />
         {children}
@@ -38,7 +39,6 @@ export function Scrim({onPress, children}) {
   );
 }
 
-const Dimmed = styled(KeyboardAvoidingView)`
-  flex: 1;
+const Dimmed = styled(KeyboardRoom)`
   background-color: ${colors.scrim};
 `;

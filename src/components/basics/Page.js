@@ -1,7 +1,7 @@
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
-import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {colors, sizes, space} from '~/common/theme';
 import {useScreenSize} from '~/common/useScreenSize';
 import {IconButton} from './IconButton';

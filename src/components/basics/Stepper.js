@@ -1,8 +1,9 @@
 import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
+import {ScalingInput} from '~/common/textScale';
 import {colors, fonts, fontSizes, radii, sizes} from '~/common/theme';
 import {clamp} from '~/music/limits';
 import {Field} from './Field';
@@ -60,7 +61,7 @@ const Frame = styled.View`
   background-color: ${colors.field};
 `;
 
-const Input = styled.TextInput`
+const Input = styled(ScalingInput)`
   flex-grow: 1;
   width: ${sizes.touch}px;
   padding: 0;

@@ -1,7 +1,8 @@
 import styled from 'styled-components/native';
+import {ScalingText} from '~/common/textScale';
 import {colors, fonts, fontSizes} from '~/common/theme';
 
-const textStyle = (family, size, color) => styled.Text`
+const textStyle = (family, size, color) => styled(ScalingText)`
   font-family: ${family};
   font-size: ${size}px;
   color: ${color};

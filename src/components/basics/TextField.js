@@ -1,9 +1,12 @@
 import styled from 'styled-components/native';
+import {ScalingInput} from '~/common/textScale';
 import {colors, fonts, fontSizes, radii, sizes, space} from '~/common/theme';
+import {useAnnouncement} from '~/common/useAnnouncement';
 import {Field} from './Field';
 import {ErrorText} from './Text';
 
 export function TextField({label, error, ...rest}) {
+  useAnnouncement(error);
   return (
     <Field label={label}>
       <Input aria-label={label} autoCorrect={false} returnKeyType="done" {...rest} />
@@ -12,7 +15,7 @@ export function TextField({label, error, ...rest}) {
   );
 }
 
-const Input = styled.TextInput`
+const Input = styled(ScalingInput)`
   min-height: ${sizes.play}px;
   padding: 0 ${space.phoneGutter}px;
   border-radius: ${radii.control}px;

@@ -1,6 +1,6 @@
 import {useCallback, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {space} from '~/common/theme';
 import {Choice} from '../basics/Choice';
 import {Column, Row, WrappingRow} from '../basics/Layout';

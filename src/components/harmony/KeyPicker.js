@@ -1,6 +1,6 @@
 import {memo, useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {space} from '~/common/theme';
 import {pitchClassName} from '~/music/theory/key';
 import {MODE_NAMES} from '~/music/theory/modes';

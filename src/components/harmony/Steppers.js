@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~/common/i18n';
 import {BAR_RANGE, TEMPO_RANGE} from '~/music/limits';
 import {Stepper} from '../basics/Stepper';
 

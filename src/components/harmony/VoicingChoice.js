@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~/common/i18n';
 import {VOICINGS} from '~/music/limits';
 import {Choice} from '../basics/Choice';
 

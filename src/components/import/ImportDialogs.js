@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {colors, radii, sizes, space} from '~/common/theme';
 import {useScreenSize} from '~/common/useScreenSize';
 import {Dialog} from '~/components/basics/Dialog';

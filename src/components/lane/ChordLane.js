@@ -1,9 +1,9 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useLayoutEffect, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {colors, radii} from '~/common/theme';
 import {useLatestCallback} from '~/common/useLatestCallback';
 import {useScreenSize} from '~/common/useScreenSize';
@@ -11,7 +11,8 @@ import {IconButton} from '../basics/IconButton';
 import {Fill} from '../basics/Layout';
 import {Body} from '../basics/Text';
 import {tileProps} from '../tile/tileProps';
-import {layOutLane, shiftDuringDrag, TILE_GAP, TILE_HEIGHT} from './laneLayout';
+import {useTileScale} from '../tile/useTileScale';
+import {layOutLane, shiftDuringDrag, TILE_GAP, tileHeight} from './laneLayout';
 import {LaneTile} from './LaneTile';
 import {LiftedTile} from './LiftedTile';
 import {MelodyStrip, STRIP_HEIGHT} from './MelodyStrip';
@@ -20,8 +21,8 @@ import {useTileDrag} from './useTileDrag';
 
 const ADD_WIDTH = 52;
 
-export const laneHeight = project =>
-  TILE_HEIGHT + (project.melody.length > 0 ? STRIP_HEIGHT + TILE_GAP : 0);
+export const useLaneHeight = project =>
+  tileHeight(useTileScale()) + (project.melody.length > 0 ? STRIP_HEIGHT + TILE_GAP : 0);
 
 // `onPress` and `menuItemsOf` take a chord's id. A new `spotlight` ({index}) is scrolled into sight.
 export function ChordLane(props) {
@@ -31,13 +32,21 @@ export function ChordLane(props) {
   const {t} = useTranslation();
 
   const screen = useScreenSize();
+  const scale = useTileScale();
+  const height = useLaneHeight(project);
   const [laneWidth, setLaneWidth] = useState(screen.width - 2 * screen.gutter - ADD_WIDTH);
   const layout = useMemo(
     () => layOutLane(chords, timeline.totalBeats, laneWidth),
     [chords, laneWidth, timeline.totalBeats],
   );
   const {scrollRef, scroller, drawnOf} = useLaneScroll(laneWidth);
-  const {gesture, drag, fingerX, lockRef} = useTileDrag({layout, laneWidth, scroller, onMove});
+  const {gesture, press, drag, fingerX, lockRef} = useTileDrag({
+    layout,
+    laneWidth,
+    scroller,
+    onMove,
+    onPress,
+  });
 
   const reveal = useLatestCallback(index => {
     if (layout.slots[index] && !drag) scroller.reveal(layout.slots[index], layout.width);
@@ -58,7 +67,8 @@ export function ChordLane(props) {
           key={chords[index].id}
           id={chords[index].id}
           {...faceOf(index)}
-          {...{left, width, shift, isLifted, onPress, menuItemsOf}}
+          {...{left, width, shift, isLifted, scale, menuItemsOf}}
+          onPress={press}
           isSelected={index === selectedIndex}
           isSounding={index === soundingIndex}
         />
@@ -67,7 +77,7 @@ export function ChordLane(props) {
   });
 
   return (
-    <Frame style={{height: laneHeight(project)}}>
+    <Frame style={{height}}>
       <Fill ref={lockRef} onLayout={event => setLaneWidth(event.nativeEvent.layout.width)}>
         <GestureDetector gesture={gesture} touchAction="pan-x">
           <Fill collapsable={false}>
@@ -77,7 +87,9 @@ export function ChordLane(props) {
               horizontal
               keyboardShouldPersistTaps="handled"
               scrollEventThrottle={16}
-              onScroll={scroller.onScroll}>
+              onContentSizeChange={scroller.onContentSizeChange}
+              // A drag scrolls the lane itself, and a late event would set it back.
+              onScroll={drag ? undefined : scroller.onScroll}>
               <View style={{width: layout.width}}>
                 {melody.length > 0 && <MelodyStrip {...{melody, layout, drawn}} />}
                 {tiles.filter(Boolean)}
@@ -86,20 +98,27 @@ export function ChordLane(props) {
           </Fill>
         </GestureDetector>
         {chords.length === 0 && (
-          <EmptyHint>
-            <Body>{t('editor.emptyLane')}</Body>
+          <EmptyHint $scale={scale}>
+            <Body maxFontSizeMultiplier={scale}>{t('editor.emptyLane')}</Body>
           </EmptyHint>
         )}
         {drag && (
           <LiftedTile
             {...faceOf(drag.from)}
+            scale={scale}
             fingerX={fingerX}
             grip={drag.grip}
             width={layout.slots[drag.from].width}
           />
         )}
       </Fill>
-      <Add icon={faPlus} color={colors.primaryDeep} label={t('editor.addChord')} onPress={onAdd} />
+      <Add
+        icon={faPlus}
+        color={colors.primaryDeep}
+        label={t('editor.addChord')}
+        onPress={onAdd}
+        $scale={scale}
+      />
     </Frame>
   );
 }
@@ -111,7 +130,7 @@ const Frame = styled.View`
 const Add = styled(IconButton)`
   align-self: flex-end;
   width: ${ADD_WIDTH - 4}px;
-  height: ${TILE_HEIGHT}px;
+  height: ${props => tileHeight(props.$scale)}px;
   margin-left: 4px;
   border-radius: ${radii.control}px;
   background-color: ${colors.primarySoft};
@@ -124,7 +143,7 @@ const EmptyHint = styled.View`
   bottom: 0;
   align-items: center;
   justify-content: center;
-  height: ${TILE_HEIGHT}px;
+  height: ${props => tileHeight(props.$scale)}px;
   padding: ${TILE_GAP}px;
   border: 2px dashed ${colors.line};
   border-radius: ${radii.control}px;

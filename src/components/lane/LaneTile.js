@@ -1,17 +1,13 @@
 import {memo, useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import Animated from 'react-native-reanimated';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {OverflowMenu} from '../basics/OverflowMenu';
 import {ChordTile} from '../tile/ChordTile';
-import {TILE_GAP, TILE_HEIGHT} from './laneLayout';
-import {LONG_PRESS_MS} from './useTileDrag';
+import {TILE_GAP, tileHeight} from './laneLayout';
 
-const PLACE = {position: 'absolute', bottom: 0, height: TILE_HEIGHT};
+const PLACE = {position: 'absolute', bottom: 0};
 const MAKING_ROOM = {transitionProperty: 'transform', transitionDuration: 140};
-
-// Having a long-press handler keeps the end of a drag from counting as a tap.
-const ignore = () => {};
 
 // `shift` is null except during a drag.
 export const LaneTile = memo(function LaneTile(props) {
@@ -22,18 +18,13 @@ export const LaneTile = memo(function LaneTile(props) {
   const place = {
     left,
     width: width - TILE_GAP,
+    height: tileHeight(face.scale),
     opacity: isLifted ? 0.3 : 1,
     transform: [{translateX: shift ?? 0}],
   };
   return (
     <Animated.View testID="chord-tile" style={[PLACE, place, shift !== null && MAKING_ROOM]}>
-      <ChordTile
-        {...face}
-        width={place.width}
-        onPress={press}
-        onLongPress={ignore}
-        delayLongPress={LONG_PRESS_MS - 50}
-      />
+      <ChordTile {...face} width={place.width} onPress={press} />
       <Menu label={t('editor.chordMenu', {symbol: face.symbol})} getItems={getItems} />
     </Animated.View>
   );

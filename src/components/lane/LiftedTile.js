@@ -1,13 +1,12 @@
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {radii, shadows} from '~/common/theme';
 import {ChordTile} from '../tile/ChordTile';
-import {TILE_GAP, TILE_HEIGHT} from './laneLayout';
+import {TILE_GAP, tileHeight} from './laneLayout';
 
 const LIFTED = {
   position: 'absolute',
   left: 0,
   bottom: 8,
-  height: TILE_HEIGHT,
   borderRadius: radii.control,
   boxShadow: shadows.raised,
   pointerEvents: 'none',
@@ -17,7 +16,9 @@ const LIFTED = {
 export function LiftedTile({fingerX, grip, width, ...face}) {
   const following = useAnimatedStyle(() => ({transform: [{translateX: fingerX.get() - grip}]}));
   return (
-    <Animated.View aria-hidden style={[LIFTED, {width: width - TILE_GAP}, following]}>
+    <Animated.View
+      aria-hidden
+      style={[LIFTED, {width: width - TILE_GAP, height: tileHeight(face.scale)}, following]}>
       <ChordTile {...face} width={width - TILE_GAP} isSelected />
     </Animated.View>
   );

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import Svg, {Path, Rect} from 'react-native-svg';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {colors, radii} from '~/common/theme';
 import {endBeat} from '~/music/time';
 import {TILE_GAP} from './laneLayout';

@@ -2,7 +2,7 @@ import {clamp} from '~/music/limits';
 import {endBeat} from '~/music/time';
 
 export const TILE_GAP = 8;
-export const TILE_HEIGHT = 104;
+export const tileHeight = scale => Math.ceil(104 * scale);
 
 const BEAT_WIDTH = {min: 28, max: 64};
 // Room for the function letter beside the menu button.

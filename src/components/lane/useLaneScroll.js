@@ -1,10 +1,11 @@
 import {useMemo, useRef, useState} from 'react';
+import {useScrollTarget} from '~/common/useScrollTarget';
 
 // The drawn stretch moves in steps, so scrolling seldom renders.
 const STEP = 160;
 
 export function useLaneScroll(laneWidth) {
-  const view = useRef(null);
+  const view = useScrollTarget();
   const offset = useRef(0);
   const [step, setStep] = useState(0);
 
@@ -14,11 +15,12 @@ export function useLaneScroll(laneWidth) {
       setStep(Math.floor(x / STEP));
     };
     const scrollTo = x => {
-      view.current?.scrollTo({x, animated: false});
+      view.scrollTo({x, animated: false});
       track(x);
     };
     return {
       onScroll: event => track(event.nativeEvent.contentOffset.x),
+      onContentSizeChange: view.repeat,
       offset: () => offset.current,
       scrollTo,
       // Turns the page when the slot is out of sight.
@@ -27,12 +29,12 @@ export function useLaneScroll(laneWidth) {
         if (!isInSight) scrollTo(Math.max(0, Math.min(left, contentWidth - laneWidth)));
       },
     };
-  }, [laneWidth]);
+  }, [laneWidth, view]);
 
   // When the lane shrinks, its scroll event comes only after the next paint.
   const drawnOf = contentWidth => {
     const left = Math.min(step * STEP, Math.max(0, contentWidth - laneWidth));
     return {from: left - STEP, to: left + laneWidth + 2 * STEP};
   };
-  return {scrollRef: view, scroller, drawnOf};
+  return {scrollRef: view.ref, scroller, drawnOf};
 }

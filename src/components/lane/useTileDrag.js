@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {useLatestCallback} from '~/common/useLatestCallback';
@@ -6,7 +6,7 @@ import {useScrollLock} from '~/common/useScrollLock';
 import {clamp} from '~/music/limits';
 import {dropIndex, slotAt} from './laneLayout';
 
-export const LONG_PRESS_MS = 300;
+const LONG_PRESS_MS = 300;
 
 const EDGE = 72;
 const TOP_SPEED = 1.2;
@@ -20,10 +20,11 @@ function edgeSpeed(x, laneWidth) {
 
 // One gesture serves the whole lane, so it outlives the tiles that scroll out of sight.
 // `drag` is null or {from, to, grip}; `grip` is where in its slot the tile is held.
-export function useTileDrag({layout, laneWidth, scroller, onMove}) {
+export function useTileDrag({layout, laneWidth, scroller, onMove, onPress}) {
   const [drag, setDrag] = useState(null);
   const fingerX = useSharedValue(0);
   const scrollLock = useScrollLock();
+  const isHeld = useRef(false);
 
   const targetOf = ({from, grip}) =>
     dropIndex(layout.slots, from, scroller.offset() + fingerX.get() - grip);
@@ -32,12 +33,14 @@ export function useTileDrag({layout, laneWidth, scroller, onMove}) {
     const from = slotAt(layout.slots, scroller.offset() + x);
     if (from < 0) return;
     scrollLock.lock();
+    isHeld.current = true;
     fingerX.set(x);
     setDrag({from, to: from, grip: scroller.offset() + x - layout.slots[from].left});
   });
 
   const drop = useLatestCallback((_, completed) => {
     scrollLock.unlock();
+    setTimeout(() => (isHeld.current = false));
     setDrag(null);
     if (completed && drag && targetOf(drag) !== drag.from) onMove(drag.from, targetOf(drag));
   });
@@ -72,5 +75,8 @@ export function useTileDrag({layout, laneWidth, scroller, onMove}) {
     [drop, fingerX, lift],
   );
 
-  return {gesture, drag, fingerX, lockRef: scrollLock.ref};
+  // A mouse ends a drag with a click on the tile.
+  const press = useLatestCallback(id => isHeld.current || onPress(id));
+
+  return {gesture, press, drag, fingerX, lockRef: scrollLock.ref};
 }

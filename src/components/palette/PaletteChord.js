@@ -9,14 +9,21 @@ import {Touchable} from '../basics/Touchable';
 export const BEST_FIT_LEGEND_ID = 'best-fit-legend';
 
 export const PaletteChord = memo(function PaletteChord(props) {
-  const {chord, symbolStyle, width, isPicked, bestFitHint, onPick} = props;
+  const {chord, symbolStyle, layout, isPicked, bestFitHint, onPick} = props;
+  const {chipWidth: width, scale} = layout;
   const symbol = chordSymbol(chord.spelling, symbolStyle);
   const color = isPicked ? colors.onPrimary : colors.ink;
   const backgroundColor = isPicked ? colors.primaryDeep : functionColors[chord.function].fill;
   const line = (text, largest) => (
-    <Line allowFontScaling={false} style={{color, fontSize: fitFontSize(text, width - 8, largest)}}>
+    <Symbols
+      allowFontScaling={false}
+      style={{
+        color,
+        fontSize: fitFontSize(text, width - 8, largest * scale),
+        lineHeight: 18 * scale,
+      }}>
       {text}
-    </Line>
+    </Symbols>
   );
   return (
     <Chip
@@ -37,12 +44,8 @@ export const PaletteChord = memo(function PaletteChord(props) {
 const Chip = styled(Touchable)`
   align-items: center;
   justify-content: center;
-  height: 48px;
+  padding: 6px 0;
   border-radius: ${radii.menu}px;
-`;
-
-const Line = styled(Symbols)`
-  line-height: 18px;
 `;
 
 export const Star = styled(Symbols)`

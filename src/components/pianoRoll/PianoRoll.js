@@ -1,10 +1,10 @@
 import {memo, useEffect, useMemo, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import {Note} from 'tonal';
+import {useTranslation} from '~/common/i18n';
 import {colors, radii, space} from '~/common/theme';
 import {useScrollLock} from '~/common/useScrollLock';
 import {Fill} from '~/components/basics/Layout';

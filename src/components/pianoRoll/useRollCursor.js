@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~/common/i18n';
 import {useKeyDown} from '~/common/useKeyDown';
 import {noteAt} from '~/music/editing/melodyEdits';
 import {BEATS_PER_BAR, clamp, MELODY_PITCH_RANGE, SIXTEENTH} from '~/music/limits';

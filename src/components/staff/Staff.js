@@ -1,7 +1,7 @@
 import {memo, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {drawSystem} from '~/music/notation/drawSystem';
 import {extentOf, layOutPage, systemsBetween, systemTop} from '~/music/notation/layOutPage';
 import {measureScore} from '~/music/notation/measureScore';
@@ -47,7 +47,7 @@ export const Staff = memo(function Staff({timeline, symbolStyle, selectedIndex, 
       testID="staff"
       accessible
       role="img"
-      aria-label={label}
+      accessibilityLabel={label}
       tabIndex={0}
       nestedScrollEnabled
       {...scrollProps}>

@@ -1,4 +1,5 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
+import {useScrollTarget} from '~/common/useScrollTarget';
 
 // Scrolling redraws once in this many pixels, and this much is drawn beyond each edge.
 export const SCROLL_STEP = 64;
@@ -6,19 +7,22 @@ export const SCROLL_STEP = 64;
 // The size and scroll position of a ScrollView that is given `scrollProps`.
 // reveal(top, bottom) scrolls a stretch of its content into sight, or its top if it is too tall.
 export function useViewport() {
-  const ref = useRef(null);
+  const {ref, scrollTo, repeat} = useScrollTarget();
   const exact = useRef({offset: 0, height: 0});
   const [width, setWidth] = useState(0);
   const [height, setHeight] = useState(0);
   const [offset, setOffset] = useState(0);
 
-  const reveal = useCallback((top, bottom) => {
-    const view = exact.current;
-    const end = Math.min(bottom, top + view.height);
-    if (top >= view.offset - 1 && end <= view.offset + view.height + 1) return;
-    // Gliding a long way would draw every system on the road.
-    ref.current.scrollTo({y: top, animated: Math.abs(top - view.offset) <= 2 * view.height});
-  }, []);
+  const reveal = useCallback(
+    (top, bottom) => {
+      const view = exact.current;
+      const end = Math.min(bottom, top + view.height);
+      if (top >= view.offset - 1 && end <= view.offset + view.height + 1) return;
+      // Gliding a long way would draw every system on the road.
+      scrollTo({y: top, animated: Math.abs(top - view.offset) <= 2 * view.height});
+    },
+    [scrollTo],
+  );
 
   const scrollProps = {
     ref,
@@ -28,7 +32,10 @@ export function useViewport() {
       setHeight(Math.floor(layout.height));
     },
     // The content's width leaves out a browser's scroll bar.
-    onContentSizeChange: contentWidth => setWidth(Math.floor(contentWidth)),
+    onContentSizeChange: contentWidth => {
+      setWidth(Math.floor(contentWidth));
+      repeat();
+    },
     onScroll: ({nativeEvent: {contentOffset}}) => {
       exact.current.offset = contentOffset.y;
       setOffset(Math.round(contentOffset.y / SCROLL_STEP) * SCROLL_STEP);

@@ -1,18 +1,18 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {fitFontSize} from '~/common/fitText';
-import {colors, fonts, fontSizes, functionColors, radii} from '~/common/theme';
-import {Symbols} from '../basics/Text';
+import {useTranslation} from '~/common/i18n';
+import {colors, fontSizes, functionColors, radii} from '~/common/theme';
+import {Caption, Strong, Symbols} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 
 const INSET = 8;
 const BORDER = 2;
 
-// Fills its parent. Its text does not grow with the system's, since it is fitted to `width`.
+// Fills its parent. Its symbol and numeral are fitted to `width`, and enlarged by `scale` at most.
 export const ChordTile = memo(function ChordTile(props) {
   const {symbol, numeral, harmonicFunction, hasWarning, tag, width, isSelected, isSounding} = props;
-  const {onPress, onLongPress, delayLongPress} = props;
+  const {scale, onPress} = props;
   const {t} = useTranslation();
   const {edge, fill} = functionColors[harmonicFunction];
   const room = width - 2 * (INSET + BORDER);
@@ -24,23 +24,26 @@ export const ChordTile = memo(function ChordTile(props) {
     tagName,
     hasWarning && t('editor.warning'),
   ];
+  const line = (text, size, height) => (
+    <Symbols
+      allowFontScaling={false}
+      style={{fontSize: fitFontSize(text, room, size * scale), lineHeight: height * scale}}>
+      {text}
+    </Symbols>
+  );
   return (
     <Face
       label={label.filter(Boolean).join(', ')}
       style={{backgroundColor: fill, borderColor: isSelected ? colors.primaryDeep : edge}}
-      {...{onPress, onLongPress, delayLongPress}}>
-      <ChordName allowFontScaling={false} style={{fontSize: fitFontSize(symbol, room, 26)}}>
-        {symbol}
-      </ChordName>
-      <Numeral allowFontScaling={false} style={{fontSize: fitFontSize(numeral, room, 14)}}>
-        {numeral}
-      </Numeral>
+      onPress={onPress}>
+      {line(symbol, 26, 34)}
+      {line(numeral, 14, 18)}
       <Foot>
-        <Letter allowFontScaling={false} style={{backgroundColor: edge}}>
+        <Letter maxFontSizeMultiplier={scale} style={{minWidth: 22 * scale, backgroundColor: edge}}>
           {t(`music.functionLetters.${harmonicFunction}`)}
         </Letter>
         {tag && (
-          <Tag allowFontScaling={false} numberOfLines={2}>
+          <Tag maxFontSizeMultiplier={scale} numberOfLines={2}>
             {tagName}
           </Tag>
         )}
@@ -59,34 +62,24 @@ const Face = styled(Touchable)`
   user-select: none;
 `;
 
-const ChordName = styled(Symbols)`
-  line-height: 34px;
-`;
-
-const Numeral = styled(Symbols)`
-  line-height: 18px;
-`;
-
 const Foot = styled.View`
   flex-direction: row;
   align-items: center;
   gap: 5px;
-  height: 30px;
+  min-height: 30px;
   margin: auto -6px 0 0;
 `;
 
-const Badge = styled.Text`
+const Badge = styled(Strong)`
   overflow: hidden;
-  font-family: ${fonts.medium};
   font-size: ${fontSizes.caption}px;
   text-align: center;
   color: ${colors.ink};
 `;
 
 const Letter = styled(Badge)`
-  width: 22px;
   line-height: 22px;
-  border-radius: 11px;
+  border-radius: 22px;
 `;
 
 const Warning = styled(Badge)`
@@ -99,11 +92,9 @@ const Warning = styled(Badge)`
   background-color: ${colors.banner};
 `;
 
-const Tag = styled.Text`
+const Tag = styled(Caption)`
   flex: 1;
   line-height: 13px;
-  font-family: ${fonts.regular};
-  font-size: ${fontSizes.caption}px;
   color: ${colors.ink};
 `;
 

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~/common/i18n';
 import {Choice} from '~/components/basics/Choice';
 import {Sheet} from '~/components/basics/Sheet';
 import {BEATS_PER_BAR, CHORD_BEATS_RANGE} from '~/music/limits';

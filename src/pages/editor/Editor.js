@@ -1,14 +1,14 @@
-import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {sizes, space} from '~/common/theme';
 import {useStableActions} from '~/common/useLatestCallback';
 import {useScreenSize} from '~/common/useScreenSize';
+import {KeyboardRoom} from '~/components/basics/KeyboardRoom';
 import {Panel} from '~/components/basics/Layout';
 import {Page} from '~/components/basics/Page';
 import {Caption} from '~/components/basics/Text';
-import {ChordLane, laneHeight} from '~/components/lane/ChordLane';
+import {ChordLane, useLaneHeight} from '~/components/lane/ChordLane';
 import {ProjectGate} from '~/components/ProjectGate';
 import {Staff} from '~/components/staff/Staff';
 import {goBack} from '~/hooks/navigation';
@@ -45,10 +45,10 @@ function ProjectEditor({project}) {
     menuItemsOf: id => chordMenu(t, actions, indexOf(id), chords.length),
   });
 
-  const {width, height} = useScreenSize();
+  const {width, height, textScale} = useScreenSize();
   const {top} = useSafeAreaInsets();
-  const hasSoundControls = width >= SOUND_CONTROLS_FROM;
-  const laneBottom = top + sizes.header + laneHeight(project) + space.gap;
+  const hasSoundControls = width >= SOUND_CONTROLS_FROM * textScale;
+  const laneBottom = top + sizes.header + useLaneHeight(project) + space.gap;
   const clearTop = Math.min(laneBottom, height - SHORTEST_SHEET);
 
   return (
@@ -62,7 +62,7 @@ function ProjectEditor({project}) {
           hasMelody={project.kind === 'harmonization'}
         />
       }>
-      <Parts behavior="padding" keyboardVerticalOffset={top + space.gap}>
+      <Parts>
         <ChordLane
           {...{project, timeline, symbolStyle, spotlight, ...marks, ...tileActions}}
           onMove={actions.move}
@@ -79,8 +79,7 @@ function ProjectEditor({project}) {
   );
 }
 
-const Parts = styled(KeyboardAvoidingView)`
-  flex: 1;
+const Parts = styled(KeyboardRoom)`
   gap: ${space.gap}px;
 `;
 

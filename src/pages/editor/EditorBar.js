@@ -1,7 +1,7 @@
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {keyName} from '~/common/keyName';
 import {colors, radii, sizes, space} from '~/common/theme';
 import {Field} from '~/components/basics/Field';

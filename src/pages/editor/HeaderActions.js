@@ -3,7 +3,7 @@ import {faEraser} from '@fortawesome/free-solid-svg-icons/faEraser';
 import {faMusic} from '@fortawesome/free-solid-svg-icons/faMusic';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~/common/i18n';
 import {colors} from '~/common/theme';
 import {useScreenSize} from '~/common/useScreenSize';
 import {Button} from '~/components/basics/Button';

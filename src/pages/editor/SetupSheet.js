@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~/common/i18n';
 import {Sheet} from '~/components/basics/Sheet';
 import {Caption} from '~/components/basics/Text';
 import {KeyPicker} from '~/components/harmony/KeyPicker';

@@ -1,16 +1,19 @@
-import {useTranslation} from 'react-i18next';
+import {Fragment} from 'react';
 import {Platform} from 'react-native';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
+import {useAnnouncement} from '~/common/useAnnouncement';
 import {Button} from '~/components/basics/Button';
 import {Choice} from '~/components/basics/Choice';
-import {RouteSheet, Sheet} from '~/components/basics/Sheet';
+import {Sheet} from '~/components/basics/Sheet';
+import {SheetHost} from '~/components/basics/SheetHost';
 import {Caption, ErrorText} from '~/components/basics/Text';
 import {TextField} from '~/components/basics/TextField';
 import {ProjectGate} from '~/components/ProjectGate';
 import {useExport} from '~/hooks/useExport';
 
-// In a browser a modal route neither holds focus nor hears Escape, so the sheet does both.
-const Frame = Platform.OS === 'web' ? Sheet : RouteSheet;
+// On a device a modal route lies above the root's host.
+const Host = Platform.OS === 'web' ? Fragment : SheetHost;
 
 const HEIGHTS = {plain: 320, melody: 80, problem: 56};
 
@@ -19,7 +22,11 @@ export function Export() {
   const {opening, ...sheet} = useExport();
   return (
     <ProjectGate {...opening} title={t('export.title')} onBack={sheet.close}>
-      {project => <ExportSheet project={project} sheet={sheet} />}
+      {project => (
+        <Host>
+          <ExportSheet project={project} sheet={sheet} />
+        </Host>
+      )}
     </ProjectGate>
   );
 }
@@ -29,8 +36,9 @@ function ExportSheet({project, sheet}) {
   const isEmpty = project.chords.length === 0;
   const hasMelody = project.melody.length > 0;
   const hasProblem = isEmpty || sheet.failure !== null;
+  useAnnouncement(sheet.failure && t('export.failed'));
   return (
-    <Frame
+    <Sheet
       title={t('export.title')}
       height={HEIGHTS.plain + (hasMelody ? HEIGHTS.melody : 0) + (hasProblem ? HEIGHTS.problem : 0)}
       maxWidth={520}
@@ -51,7 +59,11 @@ function ExportSheet({project, sheet}) {
         </Group>
       )}
       <Group>
-        <TextField label={t('export.fileName')} value={sheet.name} onChangeText={sheet.setName} />
+        <TextField
+          label={t('export.fileName')}
+          defaultValue={project.name}
+          onChangeText={sheet.setName}
+        />
         <Caption>{t('export.result', {name: sheet.fileName})}</Caption>
       </Group>
       <Group>
@@ -76,7 +88,7 @@ function ExportSheet({project, sheet}) {
           onChange={sheet.setIncludeMelody}
         />
       )}
-    </Frame>
+    </Sheet>
   );
 }
 

@@ -1,7 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {keyName} from '~/common/keyName';
 import {colors, radii, space} from '~/common/theme';
+import {useAnnouncement} from '~/common/useAnnouncement';
 import {Fill, Row} from '~/components/basics/Layout';
 import {Strong, Symbols, Title} from '~/components/basics/Text';
 import {Staff} from '~/components/staff/Staff';
@@ -13,13 +14,13 @@ export function Candidate({generator, width}) {
   const {set, candidate, timeline, isStale, symbolStyle, playback, hearChord} = generator;
   const {t} = useTranslation();
   const {soundingIndex} = playback;
+  const position = t('generator.position', {rank: set.cursor + 1, total: set.candidates.length});
+  useAnnouncement(isStale ? t('generator.stale') : position);
   return (
     <Frame>
       <Row>
         <Fill>
-          <Title aria-live="polite">
-            {t('generator.position', {rank: set.cursor + 1, total: set.candidates.length})}
-          </Title>
+          <Title aria-live="polite">{position}</Title>
           <KeyLine>{keyName(t, set.inputs)}</KeyLine>
         </Fill>
         <Transport playback={playback} />

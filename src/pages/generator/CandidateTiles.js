@@ -3,15 +3,14 @@ import {FlatList, View} from 'react-native';
 import styled from 'styled-components/native';
 import {ChordTile} from '~/components/tile/ChordTile';
 import {tileProps} from '~/components/tile/tileProps';
+import {useTileScale} from '~/components/tile/useTileScale';
 import {BEATS_PER_BAR} from '~/music/limits';
 
 const GAP = 8;
-const ROW_HEIGHT = 96 + GAP;
+const TILE_HEIGHT = 96;
 const NARROWEST_TILE = 104;
 // Part of a third row shows that there is more to scroll to.
 const MOST_ROWS = 2.35;
-
-const rowLayout = (_, index) => ({index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT});
 
 function beatsPerRow(chords, totalBeats, width) {
   const shortest = Math.min(...chords.map(chord => chord.durationBeats));
@@ -21,7 +20,9 @@ function beatsPerRow(chords, totalBeats, width) {
 
 // The candidate as a chord chart, in rows of whole bars.
 export function CandidateTiles({chords, timeline, symbolStyle, soundingIndex, width, onPress}) {
-  const rowBeats = beatsPerRow(chords, timeline.totalBeats, width);
+  const scale = useTileScale();
+  const rowHeight = Math.ceil(TILE_HEIGHT * scale) + GAP;
+  const rowBeats = beatsPerRow(chords, timeline.totalBeats, width / scale);
   const rows = useMemo(
     () =>
       Array.from({length: Math.ceil(timeline.totalBeats / rowBeats)}, (_, row) =>
@@ -37,13 +38,14 @@ export function CandidateTiles({chords, timeline, symbolStyle, soundingIndex, wi
   }, [soundingRow]);
 
   const renderRow = ({item: row}) => (
-    <ChartRow>
+    <ChartRow style={{height: rowHeight}}>
       {row.map(chord => (
         <Tile
           key={chord.index}
           index={chord.index}
           {...tileProps(chord, timeline.chords[chord.index], symbolStyle)}
           tag={chord.tag}
+          scale={scale}
           width={Math.floor(((width + GAP) * chord.durationBeats) / rowBeats) - GAP}
           isSounding={chord.index === soundingIndex}
           onPress={onPress}
@@ -53,12 +55,12 @@ export function CandidateTiles({chords, timeline, symbolStyle, soundingIndex, wi
   );
 
   return (
-    <View style={{height: Math.min(rows.length, MOST_ROWS) * ROW_HEIGHT}}>
+    <View style={{height: Math.min(rows.length, MOST_ROWS) * rowHeight}}>
       <FlatList
         ref={list}
         data={rows}
         renderItem={renderRow}
-        getItemLayout={rowLayout}
+        getItemLayout={(_, index) => ({index, length: rowHeight, offset: index * rowHeight})}
         initialNumToRender={4}
         windowSize={2}
         showsVerticalScrollIndicator={false}
@@ -79,6 +81,5 @@ const Tile = memo(function Tile({index, onPress, ...face}) {
 const ChartRow = styled.View`
   flex-direction: row;
   gap: ${GAP}px;
-  height: ${ROW_HEIGHT}px;
   padding-bottom: ${GAP}px;
 `;

@@ -1,12 +1,13 @@
 import {faMusic} from '@fortawesome/free-solid-svg-icons/faMusic';
 import {useIsFocused} from 'expo-router';
 import {memo, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform, ScrollView} from 'react-native';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {space} from '~/common/theme';
 import {useScreenSize} from '~/common/useScreenSize';
 import {Button} from '~/components/basics/Button';
+import {KeyboardRoom} from '~/components/basics/KeyboardRoom';
 import {Fill, Panel, WrappingRow} from '~/components/basics/Layout';
 import {Notice} from '~/components/basics/Notice';
 import {Page} from '~/components/basics/Page';
@@ -48,23 +49,27 @@ export function Generator() {
       actions={
         <Button look="plain" label={t('generator.buildByHand')} onPress={generator.buildByHand} />
       }>
-      {isWide ? (
-        <SideBySide>
-          <InputsColumn keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
+      {/* On iOS the scroll views make room, and bring the field into sight. */}
+      <KeyboardRoom enabled={Platform.OS === 'android'}>
+        {' '}
+        {isWide ? (
+          <SideBySide>
+            <InputsColumn keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
+              {inputs}
+            </InputsColumn>
+            {result}
+          </SideBySide>
+        ) : (
+          <ScrollView
+            ref={scroll}
+            keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
+            contentContainerStyle={{flexGrow: 1, gap: space.phoneGutter}}>
             {inputs}
-          </InputsColumn>
-          {result}
-        </SideBySide>
-      ) : (
-        <ScrollView
-          ref={scroll}
-          keyboardShouldPersistTaps="handled"
-          automaticallyAdjustKeyboardInsets
-          contentContainerStyle={{flexGrow: 1, gap: space.phoneGutter}}>
-          {inputs}
-          <Fill style={{minHeight: SHORTEST_RESULT}}>{result}</Fill>
-        </ScrollView>
-      )}
+            <Fill style={{minHeight: SHORTEST_RESULT}}>{result}</Fill>
+          </ScrollView>
+        )}
+      </KeyboardRoom>{' '}
       <Actions>
         <Action
           look={isFresh ? 'soft' : 'solid'}

@@ -30,5 +30,6 @@ export const Inputs = memo(function Inputs({inputs, onChange, inTwoColumns}) {
 
 const Frame = styled.View`
   flex-direction: ${props => (props.$inTwoColumns ? 'row' : 'column')};
-  gap: ${space.gap}px ${space.gutter}px;
+  row-gap: ${space.gap}px;
+  column-gap: ${space.gutter}px;
 `;

@@ -1,6 +1,6 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {space} from '~/common/theme';
 import {WrappingRow} from '~/components/basics/Layout';
 import {Meter} from '~/components/basics/Meter';
@@ -39,7 +39,8 @@ const Total = styled(Heading)`
 
 const Parts = styled(WrappingRow)`
   flex: 1 1 300px;
-  gap: 4px ${space.tight}px;
+  row-gap: 4px;
+  column-gap: ${space.tight}px;
 `;
 
 const Part = styled.View`

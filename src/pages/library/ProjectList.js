@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useMemo, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {FlatList, useWindowDimensions} from 'react-native';
+import {FlatList} from 'react-native';
+import {useTranslation} from '~/common/i18n';
 import {useScreenSize} from '~/common/useScreenSize';
 import {createDateFormatter} from './formatDate';
 import {ProjectRow, rowHeight} from './ProjectRow';
@@ -8,10 +8,10 @@ import {ProjectRow, rowHeight} from './ProjectRow';
 const keyOf = row => row.id;
 
 export function ProjectList({rows, actions}) {
-  const {i18n} = useTranslation();
-  const {isPhone} = useScreenSize();
-  const height = rowHeight(useWindowDimensions().fontScale);
-  const formatDate = useMemo(() => createDateFormatter(i18n.language), [i18n.language]);
+  const {language} = useTranslation();
+  const {isPhone, textScale} = useScreenSize();
+  const height = rowHeight(textScale);
+  const formatDate = useMemo(() => createDateFormatter(language), [language]);
 
   // A project that was just made, renamed or edited moves to the top, so follow it there.
   const list = useRef(null);

@@ -3,8 +3,8 @@ import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {colors, fontSizes, radii, sizes, space} from '~/common/theme';
 import {Icon} from '~/components/basics/Icon';
 import {Row} from '~/components/basics/Layout';
@@ -14,7 +14,7 @@ import {Touchable} from '~/components/basics/Touchable';
 import {tonicLabel} from '~/music/theory/key';
 
 // Rows share one height, so that the list can jump anywhere without measuring them.
-export const rowHeight = fontScale => Math.ceil(32 + 44 * Math.max(1, fontScale));
+export const rowHeight = textScale => Math.ceil(32 + 44 * textScale);
 
 function summary(t, row, tonic) {
   const key = t('music.key', {tonic, mode: t(`music.modes.${row.mode}`)});

@@ -1,8 +1,8 @@
 import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
 import {faMusic} from '@fortawesome/free-solid-svg-icons/faMusic';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {colors, radii, space} from '~/common/theme';
 import {useScreenSize} from '~/common/useScreenSize';
 import {Button} from '~/components/basics/Button';

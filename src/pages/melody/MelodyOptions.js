@@ -1,6 +1,6 @@
 import {memo, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {Column, WrappingRow} from '~/components/basics/Layout';
 import {Caption} from '~/components/basics/Text';
 import {HarmonyControls} from '~/components/harmony/HarmonyControls';

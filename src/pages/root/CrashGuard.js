@@ -1,7 +1,7 @@
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {router} from 'expo-router';
 import {Component, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~/common/i18n';
 import {Button} from '~/components/basics/Button';
 import {Notice} from '~/components/basics/Notice';
 import {Page} from '~/components/basics/Page';

@@ -6,10 +6,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import styled from 'styled-components/native';
 import {colors} from '~/common/theme';
+import {SheetHost} from '~/components/basics/SheetHost';
 import {Toasts} from '~/components/basics/Toasts';
 import {useStartUp} from '~/hooks/useStartUp';
 import {createAppStore} from '~/redux/store';
 import {CrashGuard} from './CrashGuard';
+import {ProgressBar} from './ProgressBar';
 import {SaveBanner} from './SaveBanner';
 
 const store = createAppStore();
@@ -33,20 +35,24 @@ export function Root() {
 
 function App() {
   const {isReady, language} = useStartUp();
-  const {top} = useSafeAreaInsets();
+  const {top, bottom, left, right} = useSafeAreaInsets();
+  const safeArea = {paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right};
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>
       <StatusBar style="dark" />
-      <MenuProvider backHandler>
-        <Screen lang={language} style={{paddingTop: top}}>
-          <SaveBanner />
-          <Stack screenOptions={SCREENS} screenLayout={guarded}>
-            <Stack.Screen name="index" />
-            <Stack.Screen name="export" options={SHEET} />
-          </Stack>
-        </Screen>
-      </MenuProvider>
+      <SheetHost>
+        <MenuProvider backHandler customStyles={{safeArea}}>
+          <Screen lang={language} style={{paddingTop: top}}>
+            <SaveBanner />
+            <Stack screenOptions={SCREENS} screenLayout={guarded}>
+              <Stack.Screen name="index" />
+              <Stack.Screen name="export" options={SHEET} />
+            </Stack>
+          </Screen>
+        </MenuProvider>
+      </SheetHost>
+      <ProgressBar top={top} />
       <Toasts />
     </GestureHandlerRootView>
   );

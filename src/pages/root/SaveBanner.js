@@ -1,6 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {colors, space} from '~/common/theme';
+import {useAnnouncement} from '~/common/useAnnouncement';
 import {Button} from '~/components/basics/Button';
 import {Row} from '~/components/basics/Layout';
 import {Strong} from '~/components/basics/Text';
@@ -9,6 +10,7 @@ import {useSaving} from '~/hooks/useSaving';
 export function SaveBanner() {
   const {t} = useTranslation();
   const {failed, saveNow} = useSaving();
+  useAnnouncement(failed && t('root.saveFailed'));
   if (!failed) return null;
   return (
     <Banner role="alert">

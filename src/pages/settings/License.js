@@ -1,8 +1,8 @@
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import {faChevronUp} from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useTranslation} from '~/common/i18n';
 import {colors, radii, sizes, space} from '~/common/theme';
 import {Icon} from '~/components/basics/Icon';
 import {Fill} from '~/components/basics/Layout';

@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import licenses from '~/assets/licenses/licenses.json';
-import {LANGUAGES} from '~/common/i18n';
+import {LANGUAGES, useTranslation} from '~/common/i18n';
 import {space} from '~/common/theme';
 import {Choice} from '~/components/basics/Choice';
 import {Column} from '~/components/basics/Layout';

@@ -1,0 +1,30 @@
+import {useSyncExternalStore} from 'react';
+
+const listeners = new Set();
+let running = 0;
+
+function count(change) {
+  running += change;
+  for (const listener of listeners) listener();
+}
+
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const useIsBusy = () => useSyncExternalStore(subscribe, () => running > 0);
+
+// For an action that can hold the screen for longer than a tap should wait, such as opening a page.
+// The progress bar is painted first, and goes in the frame that shows the result.
+export function withProgress(action) {
+  return (...args) => {
+    count(1);
+    requestAnimationFrame(() =>
+      setTimeout(() => {
+        requestAnimationFrame(() => count(-1));
+        action(...args);
+      }),
+    );
+  };
+}

@@ -1,0 +1,40 @@
+import {useEffect, useEffectEvent, useRef} from 'react';
+
+const TABBABLE = 'input, [tabindex="0"]';
+
+let pendingFocus;
+
+// Focusing lays the page out, so it waits for the next frame, which does that anyway.
+export function moveFocus(element) {
+  cancelAnimationFrame(pendingFocus);
+  pendingFocus = requestAnimationFrame(() => element?.focus({preventScroll: true}));
+}
+
+// The sheet's `aria-modal` covers the page. `inert` would have the browser style all of it again.
+export const coveredProps = () => null;
+
+// Props for a sheet's view, which holds the focus and gives it back. Escape calls `onClose`.
+export function useModalFocus(onClose) {
+  const ref = useRef(null);
+  const hear = useEffectEvent(event => {
+    if (event.key === 'Escape') onClose();
+    if (event.key !== 'Tab') return;
+    const stops = [...ref.current.querySelectorAll(TABBABLE)];
+    if (event.shiftKey) stops.reverse();
+    const place = stops.indexOf(document.activeElement);
+    if (place >= 0 && place < stops.length - 1) return;
+    event.preventDefault();
+    stops[0].focus();
+  });
+  useEffect(() => {
+    const opener = document.activeElement;
+    const listener = event => hear(event);
+    moveFocus(ref.current);
+    window.addEventListener('keydown', listener, true);
+    return () => {
+      window.removeEventListener('keydown', listener, true);
+      moveFocus(opener);
+    };
+  }, []);
+  return {ref, tabIndex: -1};
+}
