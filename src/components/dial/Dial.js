@@ -1,4 +1,5 @@
 import {memo, useCallback, useEffect, useState} from 'react';
+import {Platform} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import styled from 'styled-components/native';
@@ -19,7 +20,8 @@ const KEY_STEPS = {
   Home: -100,
 };
 const SCREEN_READER_STEPS = {increment: 10, decrement: -10};
-const ACTIONS = Object.keys(SCREEN_READER_STEPS).map(name => ({name}));
+// TalkBack needs these listed. VoiceOver adjusts without them, and would read out their bare names.
+const ACTIONS = Platform.select({android: Object.keys(SCREEN_READER_STEPS).map(name => ({name}))});
 
 // A value from 0 to 100. `describe(value)` says what it means; `onChange` comes on release.
 export const Dial = memo(function Dial({label, value, marks, describe, onChange}) {
