@@ -1,9 +1,13 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import {GestureHandlerRootView, State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import '~/common/i18n';
+import {useKeyDown} from '~/common/useKeyDown';
 import {PianoRoll} from './PianoRoll';
+
+jest.mock('~/common/useKeyDown');
 
 const C_MAJOR = {tonic: 0, mode: 'ionian', spellFlats: false};
 // At this size the roll opens with C4 as its lowest row.
@@ -55,4 +59,19 @@ test("a screen reader's actions draw a note and describe it", () => {
   }
   expect(melody).toMatchObject([{pitch: 61, startBeat: 0.25, durationBeats: 0.75}]);
   expect(screen.getByLabelText(/D♭4, bar 1, beat 1.25: note, length 0.75/)).toBeTruthy();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^D♭4, bar 1, beat 1.25: note, length 0.75/),
+  );
+});
+
+test("VoiceOver's double tap draws at the cursor", () => {
+  const roll = screen.getByTestId('piano-roll');
+  fireEvent(roll, 'accessibilityAction', {nativeEvent: {actionName: 'higher'}});
+  fireEvent(roll, 'accessibilityTap');
+  expect(melody).toMatchObject([{pitch: 61, startBeat: 0}]);
+});
+
+test('on a device, focusing the roll asks for no keys, which would take the focus away', () => {
+  fireEvent(screen.getByTestId('piano-roll'), 'focus');
+  expect(useKeyDown).toHaveBeenLastCalledWith(expect.any(Function), false);
 });

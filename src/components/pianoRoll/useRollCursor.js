@@ -1,5 +1,6 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, Platform} from 'react-native';
 import {useKeyDown} from '~/common/useKeyDown';
 import {noteAt} from '~/music/editing/melodyEdits';
 import {BEATS_PER_BAR, clamp, MELODY_PITCH_RANGE, SIXTEENTH} from '~/music/limits';
@@ -15,6 +16,8 @@ const KEYS = {
 };
 const SHIFTED_KEYS = {ArrowLeft: 'shorter', ArrowRight: 'longer'};
 const COMMAND_NAMES = [...new Set([...Object.values(KEYS), ...Object.values(SHIFTED_KEYS)])];
+// A device hears keys by taking the focus, so Tab could never rest on the roll or pass it.
+const HAS_KEYS = Platform.OS === 'web';
 
 // A cell to move about by keyboard, or by a screen reader's actions. `cell` is null until used.
 export function useRollCursor({melody, bars}, {view, scroll, editing, pitchNames}) {
@@ -58,7 +61,7 @@ export function useRollCursor({melody, bars}, {view, scroll, editing, pitchNames
     const name = !altKey && !metaKey && (shiftKey ? SHIFTED_KEYS : KEYS)[key];
     if (name) commands[name]();
     return Boolean(name);
-  }, isFocused);
+  }, isFocused && HAS_KEYS);
 
   function describe() {
     const where = t('melody.place', {
@@ -72,6 +75,10 @@ export function useRollCursor({melody, bars}, {view, scroll, editing, pitchNames
     });
   }
   const description = place && describe();
+  // A browser reads the status line's `aria-live`, which Text drops on a device.
+  useEffect(() => {
+    if (description) AccessibilityInfo.announceForAccessibility(description);
+  }, [description]);
   const actions = useMemo(
     () => COMMAND_NAMES.map(name => ({name, label: t(`melody.commands.${name}`)})),
     [t],
@@ -87,6 +94,8 @@ export function useRollCursor({melody, bars}, {view, scroll, editing, pitchNames
       'aria-label': place ? `${t('melody.roll')}, ${description}` : t('melody.roll'),
       accessibilityActions: actions,
       onAccessibilityAction: event => commands[event.nativeEvent.actionName](),
+      // VoiceOver's double tap is no action. Unheard, it would touch the middle of the grid.
+      onAccessibilityTap: commands.activate,
       onFocus: () => setFocused(true),
       onBlur() {
         setFocused(false);
