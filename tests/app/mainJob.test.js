@@ -1,22 +1,5 @@
-import {act, fireEvent, renderRouter, screen, within} from 'expo-router/testing-library';
-
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-
-// A device has no Buffer. Seeing Node's, this library would take Expo's TextDecoder for Node's too.
-beforeAll(() => {
-  const {Buffer} = globalThis;
-  globalThis.Buffer = undefined;
-  require('@exodus/bytes/encoding-lite.js');
-  globalThis.Buffer = Buffer;
-});
-
-const press = async name => {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-};
+import {fireEvent, renderRouter, screen, within} from 'expo-router/testing-library';
+import {press} from './wholeApp';
 
 // Jest lays nothing out, and the Generator waits for its width.
 function layOut() {

@@ -110,6 +110,17 @@ describe('Android', () => {
     const locales = readXml(inRoot('android/app/src/main/res/xml/locales_config.xml'));
     expect(locales['locale-config'][0].locale.map(nameOf)).toEqual(['en', 'es']);
   });
+
+  test("the activity hides expo-key-event's view, by the name that the library gives it", () => {
+    const read = file => fs.readFileSync(file, 'utf8');
+    const activity = read(
+      inRoot('android/app/src/main/java/app/chordprogressiongenerator/MainActivity.kt'),
+    );
+    const [, viewClass] = activity.match(/child !is ([\w.]+)/);
+    const folder = 'node_modules/expo-key-event/android/src/main/java';
+    expect(read(`${folder}/${viewClass.replaceAll('.', '/')}.kt`)).toMatch(/^class \w+View\(/m);
+    expect(activity.match(/^  override fun onPostCreate/gm)).toHaveLength(1);
+  });
 });
 
 describe('iOS', () => {
