@@ -1,35 +1,56 @@
-import {centreOf} from '../../tests/e2e/touch';
+import {centreOf, touchDown} from '../../tests/e2e/touch';
 import {percentile} from '../support/measure.mjs';
+
+// How long the finger rests on the glass, and the pause before it comes down.
+const REST_MS = Number(process.env.REST_MS ?? 60);
+const PAUSE_MS = 250;
+
+export const rounds = (count = 20) =>
+  Array.from({length: Number(process.env.ROUNDS ?? count)}, (_, round) => round);
 
 export async function slowDown(page) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', {rate: 4});
 }
 
-// Runs in the page: from the finger lifting to the paint after `selector` appears or changes.
+// Runs in the page. Times from the finger lifting to the paint of the first frame in which
+// `selector` has changed, gone, or come into sight, and likewise for a progress bar before it.
 function watch(selector) {
   const look = () => [...document.querySelectorAll(selector)];
-  const before = look();
-  window.tapTime = new Promise(resolve => {
-    let start;
-    addEventListener('pointerup', event => (start = event.timeStamp), {capture: true, once: true});
-    const observer = new MutationObserver(records => {
-      const now = look();
-      const isInside = ({target}) => now.some(element => element.contains(target));
-      if (!start || (now.length === before.length && !records.some(isInside))) return;
-      observer.disconnect();
-      requestAnimationFrame(() => {
-        const afterPaint = new MessageChannel();
-        afterPaint.port1.onmessage = () => resolve(performance.now() - start);
-        afterPaint.port2.postMessage(null);
-      });
-    });
-    const everything = {subtree: true, childList: true, attributes: true, characterData: true};
-    observer.observe(document.body, everything);
+  const isInSight = element => {
+    const {top, left, width} = element.getBoundingClientRect();
+    return width > 0 && top < innerHeight && left < innerWidth;
+  };
+  const before = look().filter(isInSight).length;
+  let hasChanged = false;
+  const observer = new MutationObserver(records => {
+    hasChanged ||= look().some(element => records.some(({target}) => element.contains(target)));
+  });
+
+  window.tapTimes = new Promise(resolve => {
+    let progress;
+    function onFrame(start) {
+      const count = look().filter(isInSight).length;
+      const isDone = count !== before || (hasChanged && count > 0);
+      const isBusy = document.querySelector('[role=progressbar]') !== null;
+      const afterPaint = new MessageChannel();
+      afterPaint.port1.onmessage = () => {
+        const elapsed = performance.now() - start;
+        if (isBusy) progress ??= elapsed;
+        if (!isDone) return requestAnimationFrame(() => onFrame(start));
+        observer.disconnect();
+        resolve({result: elapsed, answer: progress ?? elapsed});
+      };
+      afterPaint.port2.postMessage(null);
+    }
+    const onLift = ({timeStamp}) => {
+      const everything = {subtree: true, childList: true, attributes: true, characterData: true};
+      observer.observe(document.body, everything);
+      requestAnimationFrame(() => onFrame(timeStamp));
+    };
+    addEventListener('pointerup', onLift, {capture: true, once: true});
   });
 }
-
-const SETTLE_MS = 250;
 
 async function settledCentre(locator) {
   await locator.scrollIntoViewIfNeeded();
@@ -37,27 +58,43 @@ async function settledCentre(locator) {
   return centreOf(locator);
 }
 
-// Collects tap times by name. A target is a locator or a point.
+const summary = times =>
+  [0.5, 0.95, 1].map(share => percentile(times, share).toFixed(0).padStart(5)).join(' /');
+
+// Collects times by name. A target is a locator or a point.
 export function stopwatch(page, title) {
   const times = new Map();
-  return {
-    async tap(name, target, selector) {
-      // The search for the target is over before the clock starts, so it is not timed.
-      const {x, y} = target.tap ? await settledCentre(target) : target;
-      await page.waitForTimeout(SETTLE_MS);
-      await page.evaluate(watch, selector);
-      await page.touchscreen.tap(x, y);
-      this.add(name, await page.evaluate(() => window.tapTime));
-    },
-    add: (name, ms) => times.set(name, [...(times.get(name) ?? []), ms]),
-    print() {
-      console.log(`\n${title}: median / 95th percentile`);
-      for (const [name, all] of times) {
-        const [median, worst] = [0.5, 0.95].map(share => percentile(all, share).toFixed(0));
-        console.log(`  ${name.padEnd(24)} ${median.padStart(5)} / ${worst.padStart(5)} ms`);
-      }
-    },
-  };
-}
+  const add = (name, result, answer = result) =>
+    times.set(name, [...(times.get(name) ?? []), {result, answer}]);
 
-export const ROUNDS = Array.from({length: Number(process.env.ROUNDS ?? 10)}, (_, round) => round);
+  // `touch` puts a finger down, and gives it.
+  async function gesture(name, touch, selector) {
+    await page.waitForTimeout(PAUSE_MS);
+    await page.evaluate(watch, selector);
+    await (await touch()).lift();
+    const {result, answer} = await page.evaluate(() => window.tapTimes);
+    add(name, result, answer);
+  }
+
+  async function tap(name, target, selector) {
+    // The search for the target is over before the clock starts, so it is not timed.
+    const point = target.tap ? await settledCentre(target) : target;
+    const touch = async () => {
+      const finger = await touchDown(page, point);
+      await new Promise(resolve => setTimeout(resolve, REST_MS));
+      return finger;
+    };
+    await gesture(name, touch, selector);
+  }
+
+  function print() {
+    console.log(`\n${title}: median / 95th percentile / slowest, in ms`);
+    for (const [name, all] of times) {
+      const showsProgress = all.some(({result, answer}) => answer < result);
+      const progress = showsProgress ? `   progress ${summary(all.map(time => time.answer))}` : '';
+      console.log(`  ${name.padEnd(18)}${summary(all.map(time => time.result))}${progress}`);
+    }
+  }
+
+  return {add, gesture, tap, print};
+}

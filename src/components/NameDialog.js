@@ -3,9 +3,8 @@ import {useTranslation} from '~/common/i18n';
 import {MAX_NAME_LENGTH, nameProblem} from '~/common/names';
 import {Button} from './basics/Button';
 import {Dialog} from './basics/Dialog';
+import {focusField} from './basics/focus';
 import {TextField} from './basics/TextField';
-
-const FOCUS_DELAY_MS = 80;
 
 // Shown while it is mounted. `onSave` gets a trimmed, valid name, and should close it.
 export function NameDialog({name, onSave, onCancel}) {
@@ -19,10 +18,7 @@ export function NameDialog({name, onSave, onCancel}) {
 
   // `autoFocus` would come before the modal, or a menu closing behind it, has placed the focus.
   const field = useRef(null);
-  useEffect(() => {
-    const timer = setTimeout(() => field.current?.focus(), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(() => focusField(field.current), []);
 
   return (
     <Dialog

@@ -1,8 +1,16 @@
 import {useEffect, useEffectEvent} from 'react';
 import {AccessibilityInfo, BackHandler, Keyboard} from 'react-native';
 
+const MODAL_OPENING_MS = 80;
+
 export function moveFocus(view) {
   if (view) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+}
+
+// Android raises no keyboard for a field whose modal is still opening.
+export function focusField(field) {
+  const timer = setTimeout(() => field.focus(), MODAL_OPENING_MS);
+  return () => clearTimeout(timer);
 }
 
 // For the view that a sheet lies over.

@@ -10,6 +10,8 @@ export function moveFocus(element) {
   pendingFocus = requestAnimationFrame(() => element?.focus({preventScroll: true}));
 }
 
+export const focusField = moveFocus;
+
 // The sheet's `aria-modal` covers the page. `inert` would have the browser style all of it again.
 export const coveredProps = () => null;
 
