@@ -12,15 +12,15 @@ const IDLE_PROJECTS_KEPT = 3;
 export const selectSaveFailed = state =>
   selectSettingsSaveFailed(state) || selectOpenProjects(state).some(open => open.saveFailed);
 
-// Takes over what another tab did to a project in memory. Unsaved work here becomes a copy, unless
-// the project was deleted. Gives the copy.
+// Takes over what another tab did to a project in memory. Unsaved work here becomes a copy, which
+// it gives.
 export function acceptOtherTab(id) {
   return (dispatch, getState, {projectStore}) => {
     const open = selectOpen(getState(), id);
     const theirs = projectStore.changedElsewhere(id, open.text);
     if (!theirs) return undefined;
     dispatch(projectRead(theirs));
-    if (!isUnsaved(open) || theirs.problem === 'missing') return undefined;
+    if (!isUnsaved(open)) return undefined;
     const copy = dispatch(addProject(open.project));
     showToast(i18n.t('library.changedElsewhere'), i18n.t('library.keptAs', {name: copy.name}));
     return copy;

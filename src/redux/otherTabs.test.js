@@ -77,11 +77,27 @@ test.each([
   expect(showToast).toHaveBeenCalledWith(expect.any(String), expect.stringContaining('Song (2)'));
 });
 
-test('a pending autosave does not bring back what another tab deleted', async () => {
+test.each([
+  ['hears of it', () => here.storage.hear(SONG_KEY)],
+  ['hears that anything may have changed', () => here.storage.hear(null)],
+  ['autosaves without hearing', () => wait(5000)],
+  ['closes without hearing', () => here.dispatch(flushSaves())],
+])('unsaved edits to a deleted project become a copy when their tab %s', async (_, finish) => {
   here.dispatch(editProject('song', {tempo: 60}));
   await there.dispatch(deleteProject('song'));
+  await finish();
+  await wait(0);
+  expect([storedTempos(), here.names()]).toEqual([{Song: 60}, ['Song']]);
+  expect(here.storage.values.has(SONG_KEY)).toBe(false);
+  expect(showToast).toHaveBeenCalledTimes(1);
+});
+
+test('a deleted project with nothing unsaved is gone from both tabs', async () => {
+  await there.dispatch(deleteProject('song'));
+  here.storage.hear(SONG_KEY);
   await wait(5000);
   expect([storedTempos(), here.names()]).toEqual([{}, []]);
+  expect(showToast).not.toHaveBeenCalled();
 });
 
 test('a record that a newer version wrote meanwhile is not overwritten', async () => {
