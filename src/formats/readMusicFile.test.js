@@ -18,6 +18,8 @@ import {readMusicFile, readMusicFileInSteps} from './readMusicFile.js';
 import {MAX_FILE_BYTES, Refusal} from './refusal.js';
 
 const MEGABYTE = 1024 * 1024;
+// Where an archive's first entry states its unpacked size.
+const OWN_SIZE_OFFSET = 22;
 const BAR =
   xmlNote('C4', 1) + xmlNote('E4', 1, '<chord/>') + xmlNote('G4', 2, '<tie type="start"/>');
 
@@ -58,11 +60,6 @@ test.each([
     'an archive that claims over 50 MB',
     claimingSize(mxlOf([xml, {level: 0}]), 51 * MEGABYTE),
   ],
-  [
-    'damaged',
-    'an archive that holds more than it claims',
-    claimingSize(mxlOf(new Uint8Array(MEGABYTE)), 100),
-  ],
   ['damaged', 'an archive without its score', zip({'META-INF/container.xml': container('a.xml')})],
   ['notMusic', 'an empty file', new Uint8Array(0)],
   ['notMusic', 'text', utf8('Dear diary, <score-partwise> is a tag.')],
@@ -83,6 +80,40 @@ test.each([
   ['stored without compression', {'a.xml': [xml, {level: 0}]}],
 ])('reads the score in an archive %s', (_, entries) => {
   expect(readMusicFile(zip(entries))).toEqual(readMusicFile(xml));
+});
+
+describe('an archive that understates its size', () => {
+  const padded = megabytes =>
+    zip({'a.xml': Buffer.concat([xml, Buffer.alloc(megabytes * MEGABYTE, ' ')])});
+
+  function progressAtRefusal(archive) {
+    let reached = 0;
+    const read = () => {
+      for (const progress of readMusicFileInSteps(archive)) reached = progress;
+    };
+    expect(read).toThrow(refusedAs('damaged'));
+    return reached;
+  }
+
+  test("is refused unopened when the entry's own header says more", () => {
+    expect(progressAtRefusal(claimingSize(padded(2), MEGABYTE))).toBe(0);
+  });
+
+  test('is refused early when filler is on course to pass 50 MB', () => {
+    const archive = Buffer.from(claimingSize(padded(60), 49 * MEGABYTE));
+    archive.writeUInt32LE(49 * MEGABYTE, OWN_SIZE_OFFSET);
+    expect(progressAtRefusal(new Uint8Array(archive))).toBeLessThan(0.1);
+  });
+
+  test('is refused on outgrowing a size that both headers state', () => {
+    const archive = Buffer.from(claimingSize(padded(1), 100));
+    archive.writeUInt32LE(100, OWN_SIZE_OFFSET);
+    expect(progressAtRefusal(new Uint8Array(archive))).toBe(0);
+  });
+
+  test('is told from one that is honest about its filler', () => {
+    expect(readMusicFile(padded(6))).toEqual(readMusicFile(xml));
+  });
 });
 
 test('refuses an archive in which one note has become another', () => {
