@@ -31,6 +31,11 @@ const cases = fc
 
 const numerals = chords => chords.map(chord => chord.romanNumeral).join(' ');
 
+function pausesAt(chords, index, tonic) {
+  const [before, last] = [index - 1, index].map(slot => pitchClass(chords[slot].root - tonic));
+  return [7, 10, 1].includes(last) || (before === 7 && [8, 9].includes(last));
+}
+
 function expectOfEveryCandidate(holds) {
   const broken = cases.flatMap(({inputs, seed, set}) =>
     set
@@ -96,13 +101,12 @@ describe('every candidate', () => {
   });
 
   test('pauses on a half or deceptive cadence every four bars', () => {
-    expectOfEveryCandidate((chords, {tonic, mode, chordsPerBar}) =>
-      chords.every((chord, index) => {
-        // Lydian has fewer than eight of these.
-        if (mode === 'lydian' && chords.length === 6) return true;
+    expectOfEveryCandidate((chords, {tonic, mode, chordsPerBar, tension}) =>
+      chords.every((_, index) => {
+        // Lydian's triads make fewer than eight of these.
+        if (mode === 'lydian' && chords.length === 6 && tension <= 20) return true;
         if ((index + 1) % (4 * chordsPerBar) !== 0 || index >= chords.length - 2) return true;
-        const [before, last] = [chords[index - 1], chord].map(({root}) => pitchClass(root - tonic));
-        return [7, 10, 1].includes(last) || (before === 7 && [8, 9].includes(last));
+        return pausesAt(chords, index, tonic);
       }),
     );
   });
@@ -161,6 +165,12 @@ describe('a set', () => {
         count => new Set([count]),
       ),
     );
+  });
+
+  test.each(MODE_NAMES)('of six plain bars in %s pauses as often as it can', mode => {
+    const sets = [0, 50, 100].flatMap(brightness => setsOf({mode, bars: 6, brightness}));
+    const counts = sets.map(set => set.filter(chords => pausesAt(chords, 3, 0)).length);
+    expect(new Set(counts)).toEqual(new Set([mode === 'lydian' ? 5 : 8]));
   });
 
   test('of four plain bars is the eight that need no held chord', () => {

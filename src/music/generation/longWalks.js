@@ -2,6 +2,7 @@ import {halfCadenceWeight, isCadenceChord, isDominant, isHome, isSubmediant} fro
 import {planPhrases} from './phrases.js';
 
 const DRAWS = 64;
+const EVEN_DRAWS = 128;
 const SEESAW = 0.25;
 const UNVARIED = 0.1;
 
@@ -90,15 +91,25 @@ function createWalker(chain, random) {
   };
 }
 
-// Draws different progressions, phrase by phrase. Where the pauses leave too few, as in six bars
-// of Lydian, the rest are one long phrase: five slots or more then always allow `atLeast`.
+// The same moves, all equally likely.
+const levelled = chain => ({...chain, chance: chain.chance.map(row => row.map(Math.sign))});
+
+// Draws different progressions, phrase by phrase. Where the weights keep to too few, rare moves get
+// an even chance. Where the pauses themselves leave too few, as in six bars of Lydian, the rest are
+// one long phrase: five slots or more then always allow `atLeast`.
 export function drawLongWalks(chain, lengths, atLeast, random) {
-  const slots = lengths.reduce((sum, length) => sum + length);
-  const walkThrough = createWalker(chain, random);
   const walks = new Map();
-  for (let draw = 0; draw < DRAWS || walks.size < atLeast; draw++) {
-    const walk = walkThrough(planPhrases(draw < DRAWS ? lengths : [slots], random));
+  function draw(walkThrough, phrases) {
+    const walk = walkThrough(planPhrases(phrases, random));
     if (walk) walks.set(String.fromCharCode(...walk.map(chord => chord.index)), walk);
   }
+
+  const byWeight = createWalker(chain, random);
+  for (let count = 0; count < DRAWS; count++) draw(byWeight, lengths);
+  if (walks.size < atLeast) {
+    const evenly = createWalker(levelled(chain), random);
+    for (let count = 0; count < EVEN_DRAWS && walks.size < atLeast; count++) draw(evenly, lengths);
+  }
+  while (walks.size < atLeast) draw(byWeight, [lengths.reduce((sum, length) => sum + length)]);
   return [...walks.values()];
 }
