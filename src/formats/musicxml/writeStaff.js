@@ -1,6 +1,6 @@
 import {BEATS_PER_BAR, SIXTEENTH} from '../../music/limits.js';
 import {beamGroups, beamJoints} from '../../music/notation/beams.js';
-import {chooseAccidentals} from '../../music/notation/chooseAccidentals.js';
+import {chooseAccidentals, lettersLeftAltered} from '../../music/notation/chooseAccidentals.js';
 import {splitIntoBars} from '../../music/notation/splitIntoBars.js';
 import {endBeat} from '../../music/time.js';
 import {element} from './writeElement.js';
@@ -58,9 +58,11 @@ function writePiece(piece, staffNumber, accidentals, beams = '') {
 // stand above this staff.
 export function writeStaff({events, staffNumber, symbols = []}, {bars, fifths, symbolStyle}) {
   let nextSymbol = 0;
+  let altered = '';
   return splitIntoBars(events, bars).map(bar => {
     const beams = beamsByPiece(bar);
-    const accidentals = chooseAccidentals(bar, fifths);
+    const accidentals = chooseAccidentals(bar, fifths, altered);
+    altered = lettersLeftAltered(bar, fifths);
     const lines = [];
     bar.forEach((piece, index) => {
       while (nextSymbol < symbols.length && symbols[nextSymbol].startBeat < endBeat(piece)) {

@@ -2,13 +2,27 @@ import {alterInKey} from './clefs.js';
 
 const UNCERTAIN = NaN;
 
+// The letters that a staff's bar leaves altered against the key, such as 'FB'.
+export function lettersLeftAltered(bar, fifths) {
+  let letters = '';
+  for (const {event} of bar) {
+    for (const {step, alter} of event?.pitches ?? []) {
+      if (alter === alterInKey(step, fifths)) letters = letters.replace(step, '');
+      else if (!letters.includes(step)) letters += step;
+    }
+  }
+  return letters;
+}
+
 // For each piece of one staff's bar, and each of its pitches, the accidental to print (-2 to 2) or
 // null. An accidental lasts the bar, in its own octave. A tied note prints none, and one tied over
-// the barline does not lend its accidental to later notes. A letter that the bar has just altered
-// differently in another octave gets a reminder.
-export function chooseAccidentals(bar, fifths) {
+// the barline does not lend its accidental to later notes. A letter gets a reminder if the bar has
+// just altered it differently in another octave, or if it is among those `alteredBefore` by the
+// last bar.
+export function chooseAccidentals(bar, fifths, alteredBefore = '') {
   const onLine = new Map();
   const onLetter = new Map();
+  for (const step of alteredBefore) onLetter.set(step, UNCERTAIN);
   return bar.map(({event, tiedFrom}, index) =>
     (event?.pitches ?? []).map(({step, alter, octave}, voice, pitches) => {
       const line = step + octave;

@@ -1,5 +1,5 @@
 import {Note} from 'tonal';
-import {chooseAccidentals} from './chooseAccidentals.js';
+import {chooseAccidentals, lettersLeftAltered} from './chooseAccidentals.js';
 
 // A word is a chord, such as 'C4,E4'; '~' in front ties it from the piece before.
 const barOf = text =>
@@ -26,4 +26,17 @@ test.each([
   ['two notes on one line both get one', 0, 'C4,C#4', [0, 1]],
 ])('%s', (_, fifths, text, expected) => {
   expect(chooseAccidentals(barOf(text), fifths).flat()).toEqual(expected);
+});
+
+test.each([
+  ['a return to the key gets one reminder', 0, 'F#4 | F4 F4', [0, null]],
+  ['so does a return to its sharp, in any octave', 1, 'F4 | F#5', [1]],
+  ['a letter already restored needs none', 0, 'F#4 F4 | F4', [null]],
+  ['other letters need none', 0, 'D4,F#4,A4 | D4,G4,B4', [null, null, null]],
+  ['a tie carries the reminder on, to other octaves too', 0, 'F#4 | ~F#4 F5', [null, 0]],
+  ['a tied natural is restated, then cancelled', 1, 'F4 | ~F4 F4 F#4', [null, 0, 1]],
+])('after a barline, %s', (_, fifths, text, expected) => {
+  const [before, bar] = text.split(' | ').map(barOf);
+  const altered = lettersLeftAltered(before, fifths);
+  expect(chooseAccidentals(bar, fifths, altered).flat()).toEqual(expected);
 });

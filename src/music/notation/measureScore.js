@@ -1,4 +1,5 @@
 import {chordSymbol} from '../theory/describe.js';
+import {lettersLeftAltered} from './chooseAccidentals.js';
 import {BASS, TREBLE} from './clefs.js';
 import {divideBetweenStaves} from './grandStaff.js';
 import {createMemory} from './memory.js';
@@ -18,10 +19,12 @@ function withLook({startBeat, durationBeats, pitches, spelling}, symbolStyle) {
   return {startBeat, durationBeats, pitches, symbol, look};
 }
 
+const alteredBefore = (bars, index, fifths) => lettersLeftAltered(bars[index - 1] ?? [], fifths);
+
 function barId(staves, index, fifths) {
   let id = `${fifths}`;
   for (const {bars} of staves) {
-    id += '|';
+    id += `|${alteredBefore(bars, index, fifths)}`;
     for (const {durationBeats, event, tiedFrom, tiedTo} of bars[index]) {
       id += ` ${durationBeats}${tiedFrom ? '(' : ':'}${event ? event.look : ''}${tiedTo ? ')' : ''}`;
     }
@@ -38,7 +41,9 @@ function symbolsIn(pieces, barStart) {
 
 function measureBar(id, staves, index, fifths) {
   const pieces = staves.map(({bars}) => bars[index]);
-  const voices = staves.map(({clef}, staff) => shapeVoice(pieces[staff], clef, fifths));
+  const voices = staves.map(({clef, bars}) =>
+    shapeVoice(bars[index], clef, fifths, alteredBefore(bars, index, fifths)),
+  );
   const symbols = symbolsIn(pieces.flat(), pieces[0][0].startBeat);
   return {id, voices, symbols, ...spaceBar(voices, symbols)};
 }

@@ -20,9 +20,9 @@ function shapeOf(piece, ys, alters, beam) {
 // One staff's bar (see splitIntoBars), ready to be spaced:
 //   {shapes, beats: each shape's beat in the bar, above, below: the ink's reach beyond the staff,
 //    beams: [{first: a shape's index, joints, direction, from, to}]}
-export function shapeVoice(bar, clef, fifths) {
+export function shapeVoice(bar, clef, fifths, alteredBefore) {
   const ys = bar.map(({event}) => event?.pitches.map(pitch => staffY(pitch, clef)));
-  const alters = chooseAccidentals(bar, fifths);
+  const alters = chooseAccidentals(bar, fifths, alteredBefore);
 
   const beamOver = [];
   const beams = beamGroups(bar).map(group => {
