@@ -3,20 +3,24 @@ import {BEATS_PER_BAR} from './limits.js';
 import {describeChord, spellLoneNote} from './theory/describe.js';
 import {spellKey} from './theory/key.js';
 import {degreeAt} from './theory/modes.js';
-import {pitchClass} from './theory/pitch.js';
+import {noteNamed, pitchClass} from './theory/pitch.js';
+import {QUALITIES} from './theory/qualities.js';
 import {barsNeeded, endBeat} from './time.js';
 
 const CHORD_VELOCITY = 76;
 
 // The octave follows the letter, so MIDI 71 spelled C♭ is C♭5.
 function spelledPitch(midi, name) {
-  const {letter, alt} = Note.get(name);
+  const {letter, alt} = noteNamed(name);
   return {midi, step: letter, alter: alt, octave: Math.floor((midi - alt) / 12) - 1};
 }
 
 function nameInChord(midi, spelling) {
-  const isThisPitch = name => name && Note.get(name).chroma === pitchClass(midi);
-  return spelling && [...spelling.tones, spelling.bass].find(isThisPitch);
+  if (!spelling) return undefined;
+  const {root, quality, tones, bass} = spelling;
+  const tone = QUALITIES[quality].semitones.indexOf(pitchClass(midi - noteNamed(root).chroma));
+  if (tone >= 0) return tones[tone];
+  return bass && noteNamed(bass).chroma === pitchClass(midi) ? bass : undefined;
 }
 
 // A chromatic note that rises a semitone is the next note's leading tone: D C♯ D, not D D♭ D.
@@ -24,7 +28,7 @@ function nameOutsideChord(key, midi, nextMidi) {
   const isChromatic = !degreeAt(key.mode, pitchClass(midi - key.tonic));
   if (!isChromatic || nextMidi !== midi + 1) return spellLoneNote(key, midi);
   const leadingTone = Note.transpose(spellLoneNote(key, nextMidi), '-2m');
-  return Math.abs(Note.get(leadingTone).alt) > 1 ? spellLoneNote(key, midi) : leadingTone;
+  return Math.abs(noteNamed(leadingTone).alt) > 1 ? spellLoneNote(key, midi) : leadingTone;
 }
 
 function spellMelody(key, melody, chords) {

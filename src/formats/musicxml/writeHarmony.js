@@ -1,4 +1,4 @@
-import {Note} from 'tonal';
+import {noteNamed} from '../../music/theory/pitch.js';
 import {QUALITIES} from '../../music/theory/qualities.js';
 import {element} from './writeElement.js';
 
@@ -24,7 +24,7 @@ const ADDED_NINTH = element(
 );
 
 function rootOrBass(role, name) {
-  const {letter, alt} = Note.get(name);
+  const {letter, alt} = noteNamed(name);
   const alter = alt ? element(`${role}-alter`, alt) : '';
   return element(role, element(`${role}-step`, letter) + alter);
 }

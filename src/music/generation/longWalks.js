@@ -5,6 +5,8 @@ const DRAWS = 64;
 const EVEN_DRAWS = 128;
 const SEESAW = 0.25;
 const UNVARIED = 0.1;
+// A number, so that the hot loop compares like with like.
+const NO_ROOT = -1;
 
 // Weights for a phrase's last chord and the one before it.
 const ENDINGS = {
@@ -49,12 +51,13 @@ function createWalker(chain, random) {
     const from = walk[walk.length - 1];
     const open = from ? exits[from.index] : homes;
     const chances = from ? chance[from.index] : rate;
-    const justLeft = walk[walk.length - 2]?.semitones;
+    const justLeft = walk[walk.length - 2]?.semitones ?? NO_ROOT;
     let total = 0;
-    for (let exit = 0; exit < open.length; exit++) {
+    for (let exit = 0, count = open.length; exit < count; exit++) {
       const to = open[exit];
-      const novelty = roots[to] === unvaried ? UNVARIED : roots[to] === justLeft ? SEESAW : 1;
-      total += chances[to] * reach[to] * novelty;
+      const root = roots[to];
+      const weight = chances[to] * reach[to];
+      total += root === unvaried ? weight * UNVARIED : root === justLeft ? weight * SEESAW : weight;
       running[exit] = total;
     }
     if (total === 0) return undefined;
@@ -72,7 +75,7 @@ function createWalker(chain, random) {
       const echo = isEchoing ? walk[restates + slot] : undefined;
       isEchoing &&=
         slot < kept && chance[walk[walk.length - 1].index][echo.index] * ahead[echo.index] > 0;
-      const chord = isEchoing ? echo : step(walk, ahead, echo?.semitones);
+      const chord = isEchoing ? echo : step(walk, ahead, echo?.semitones ?? NO_ROOT);
       if (!chord) return false;
       walk.push(chord);
     }

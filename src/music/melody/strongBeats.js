@@ -12,6 +12,15 @@ export function isStrongIn(note, span) {
 }
 
 export function missesStrongNote(chord, melody) {
-  const tones = [...chordPitchClasses(chord), bassPitchClass(chord)];
-  return melody.some(note => isStrongIn(note, chord) && !tones.includes(pitchClass(note.pitch)));
+  const {startBeat} = chord;
+  const end = endBeat(chord);
+  for (let index = 0; index < melody.length; index++) {
+    const note = melody[index];
+    // Most notes lie elsewhere, and this runs for every chord on every edit.
+    if (note.startBeat >= end || note.startBeat + note.durationBeats <= startBeat) continue;
+    if (!isStrongIn(note, chord)) continue;
+    const tone = pitchClass(note.pitch);
+    if (tone !== bassPitchClass(chord) && !chordPitchClasses(chord).includes(tone)) return true;
+  }
+  return false;
 }

@@ -7,7 +7,7 @@ const areFourEighths = pieces =>
 // A beam keeps within a beat, except that four eighths filling half a bar share one.
 export function beamGroups(bar) {
   const groups = [];
-  for (let index = 0; index < bar.length;) {
+  for (let index = 0; index < bar.length - 1;) {
     const beat = Math.floor(bar[index].startBeat);
     let end = index + 1;
     if (bar[index].startBeat % 2 === 0 && areFourEighths(bar.slice(index, index + 4))) {

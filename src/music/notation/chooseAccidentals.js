@@ -5,10 +5,13 @@ const UNCERTAIN = NaN;
 // The letters that a staff's bar leaves altered against the key, such as 'FB'.
 export function lettersLeftAltered(bar, fifths) {
   let letters = '';
-  for (const {event} of bar) {
-    for (const {step, alter} of event?.pitches ?? []) {
-      if (alter === alterInKey(step, fifths)) letters = letters.replace(step, '');
-      else if (!letters.includes(step)) letters += step;
+  for (let index = 0; index < bar.length; index++) {
+    const pitches = bar[index].event?.pitches ?? [];
+    for (let voice = 0; voice < pitches.length; voice++) {
+      const {step, alter} = pitches[voice];
+      const isAltered = alter !== alterInKey(step, fifths);
+      if (isAltered === letters.includes(step)) continue;
+      letters = isAltered ? letters + step : letters.replace(step, '');
     }
   }
   return letters;
@@ -20,6 +23,8 @@ export function lettersLeftAltered(bar, fifths) {
 // just altered it differently in another octave, or if it is among those `alteredBefore` by the
 // last bar.
 export function chooseAccidentals(bar, fifths, alteredBefore = '') {
+  // Most bars of a long chord only hold it.
+  if (bar.length === 1 && bar[0].tiedFrom) return [bar[0].event.pitches.map(() => null)];
   const onLine = new Map();
   const onLetter = new Map();
   for (const step of alteredBefore) onLetter.set(step, UNCERTAIN);

@@ -9,7 +9,7 @@ import {
 } from './drawFrame.js';
 import {drawBeam, drawNote} from './drawNotes.js';
 import {drawTies} from './drawTies.js';
-import {createMemory} from './memory.js';
+import {createMemory} from '../memory.js';
 import {OPENING, SPACING, VERTICAL} from './metrics.js';
 import {justify} from './spacing.js';
 

@@ -26,9 +26,10 @@ const boxOf = ({glyph, x, y}) => ({
   bottom: y + glyph.bottom,
 });
 
-function enclose(boxes) {
-  const box = {left: 0, right: 0, top: Infinity, bottom: -Infinity};
-  for (const {left, right, top, bottom} of boxes) {
+// Widens `box` to hold the `others`.
+function enclose(others, box = {left: 0, right: 0, top: Infinity, bottom: -Infinity}) {
+  for (let index = 0; index < others.length; index++) {
+    const {left, right, top, bottom} = others[index];
     if (left < box.left) box.left = left;
     if (right > box.right) box.right = right;
     if (top < box.top) box.top = top;
@@ -40,7 +41,7 @@ function enclose(boxes) {
 // Going along the stem, a head a second from the last one crosses to the stem's other side.
 function placeHeads(glyph, ys, direction) {
   const heads = ys.map(y => ({glyph, x: 0, y}));
-  const alongStem = direction === UP ? heads : [...heads].reverse();
+  const alongStem = direction === UP ? heads : heads.slice().reverse();
   for (let index = 1; index < heads.length; index++) {
     const before = alongStem[index - 1];
     if (before.x === 0 && Math.abs(alongStem[index].y - before.y) < 1) {
@@ -51,21 +52,30 @@ function placeHeads(glyph, ys, direction) {
 }
 
 // Each ledger line is as wide as the heads on it and beyond it.
+function addLedgers(ledgers, heads, firstY, outward) {
+  for (let y = firstY; ; y += outward) {
+    let left = Infinity;
+    let right = -Infinity;
+    for (let index = 0; index < heads.length; index++) {
+      const head = heads[index];
+      if ((head.y - y) * outward < 0) continue;
+      if (head.x < left) left = head.x;
+      if (head.x > right) right = head.x;
+    }
+    if (left > right) return;
+    ledgers.push({
+      left: left - NOTE.ledgerOverhang,
+      right: right + heads[0].glyph.width + NOTE.ledgerOverhang,
+      top: y - THICKNESS.ledger / 2,
+      bottom: y + THICKNESS.ledger / 2,
+    });
+  }
+}
+
 function placeLedgers(heads) {
   const ledgers = [];
-  for (const outward of [UP, DOWN]) {
-    for (let y = outward === UP ? -1 : STAFF_HEIGHT + 1; ; y += outward) {
-      const beyond = heads.filter(head => (head.y - y) * outward >= 0);
-      if (beyond.length === 0) break;
-      const xs = beyond.map(head => head.x);
-      ledgers.push({
-        left: Math.min(...xs) - NOTE.ledgerOverhang,
-        right: Math.max(...xs) + beyond[0].glyph.width + NOTE.ledgerOverhang,
-        top: y - THICKNESS.ledger / 2,
-        bottom: y + THICKNESS.ledger / 2,
-      });
-    }
-  }
+  addLedgers(ledgers, heads, -1, UP);
+  addLedgers(ledgers, heads, STAFF_HEIGHT + 1, DOWN);
   return ledgers;
 }
 
@@ -90,34 +100,44 @@ function placeStem(heads, direction, tip) {
 //    stem: {x, root, tip, direction} | null, box: {left, right, top, bottom}, tiedFrom, tiedTo}
 // `ys` are the heads, lowest first, and `alters` their printed accidentals. A note under a `beam`
 // has no flag, and its stem's tip waits for the beam's place in the system.
-export function shapeNote({type, dots, tiedFrom, tiedTo}, ys, alters, beam) {
+export function shapeNote({type, dots}, ys, alters, beam) {
   const hasStem = type !== 'whole';
   const direction = hasStem ? (beam?.direction ?? stemDirection(ys)) : UP;
   const heads = placeHeads(HEADS[type] ?? GLYPHS.noteheadBlack, ys, direction);
   const ledgers = placeLedgers(heads);
   const flag = !beam && FLAGS[type]?.[direction];
-  const tip = beam ? null : stemTip(ys, direction, flag);
+  const tip = hasStem && !beam ? stemTip(ys, direction, flag) : null;
   const stem = hasStem ? placeStem(heads, direction, tip) : null;
-  const flags = flag ? [{glyph: flag, x: stem.x, y: tip}] : [];
+  const obstacles = heads.map(boxOf).concat(ledgers);
 
-  const headBoxes = heads.map(boxOf);
-  const beforeDots = direction === UP ? [...headBoxes, ...flags.map(boxOf)] : headBoxes;
-  const printed = ys
-    .map((y, index) => ({y, alter: alters[index]}))
-    .filter(({alter}) => alter !== null);
-  const others = [
-    ...flags,
-    ...(dots ? placeDots(ys, enclose(beforeDots).right) : []),
-    ...(printed.length ? stackAccidentals(printed, [...headBoxes, ...ledgers]) : []),
-  ];
+  const others = flag ? [{glyph: flag, x: stem.x, y: tip}] : [];
+  if (dots) {
+    const beforeDots = direction === UP ? heads.concat(others) : heads;
+    others.push(...placeDots(ys, enclose(beforeDots.map(boxOf)).right));
+  }
+  if (alters.some(alter => alter !== null)) {
+    const signs = ys.map((y, index) => ({y, alter: alters[index]}));
+    const printed = signs.filter(({alter}) => alter !== null);
+    others.push(...stackAccidentals(printed, obstacles));
+  }
 
-  const box = enclose([...headBoxes, ...ledgers, ...others.map(boxOf)]);
-  const reaches = beam ? [beam.from, beam.to] : [];
-  if (hasStem && !beam) reaches.push(tip);
-  if (tiedFrom || tiedTo) reaches.push(ys[0] + TIE_REACH, ys[ys.length - 1] - TIE_REACH);
-  box.top = Math.min(box.top, ...reaches);
-  box.bottom = Math.max(box.bottom, ...reaches);
-  return {marks: [...heads, ...others], heads, ledgers, stem, box, tiedFrom, tiedTo};
+  const box = enclose(others.map(boxOf), enclose(obstacles));
+  if (hasStem) {
+    const [from, to] = beam ? [beam.from, beam.to] : [tip, tip];
+    box.top = Math.min(box.top, from, to);
+    box.bottom = Math.max(box.bottom, from, to);
+  }
+  return {marks: heads.concat(others), heads, ledgers, stem, box, tiedFrom: false, tiedTo: false};
+}
+
+// A note's shape with its piece's ties, and room for them.
+export function withTies(shape, {tiedFrom, tiedTo}) {
+  if (!tiedFrom && !tiedTo) return shape;
+  const {marks, heads, ledgers, stem, box} = shape;
+  const top = Math.min(box.top, heads[heads.length - 1].y - TIE_REACH);
+  const bottom = Math.max(box.bottom, heads[0].y + TIE_REACH);
+  const {left, right} = box;
+  return {marks, heads, ledgers, stem, box: {left, right, top, bottom}, tiedFrom, tiedTo};
 }
 
 // A whole rest fills its bar, so it is `centred` there.

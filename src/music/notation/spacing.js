@@ -2,8 +2,11 @@ import {BEATS_PER_BAR, SIXTEENTH} from '../limits.js';
 import {LETTER_WIDTHS} from './glyphs.js';
 import {SPACING, TEXT_SIZE} from './metrics.js';
 
-export const symbolWidth = text =>
-  [...text].reduce((sum, letter) => sum + LETTER_WIDTHS[letter], 0) * TEXT_SIZE.symbol;
+export function symbolWidth(text) {
+  let width = 0;
+  for (let index = 0; index < text.length; index++) width += LETTER_WIDTHS[text[index]];
+  return width * TEXT_SIZE.symbol;
+}
 
 // Widens the gaps from column `from` to column `to` evenly, until they add up to `distance`.
 function keepApart(columns, {from, to, distance}) {
@@ -18,39 +21,60 @@ function noteDistance(shape, next) {
   return shape.box.right + (shape.tiedTo ? SPACING.forTie : SPACING.betweenNotes) - next.box.left;
 }
 
-// Lines up a bar's voices (see shapeVoice) and chord symbols ({beat, text}) in columns:
+// Every beat on which some voice has a shape, in order.
+function sharedBeats(voices) {
+  const beats = voices[0].beats.slice();
+  for (let staff = 1; staff < voices.length; staff++) {
+    const own = voices[staff].beats;
+    for (let index = 0; index < own.length; index++) {
+      if (!beats.includes(own[index])) beats.push(own[index]);
+    }
+  }
+  return beats.length > voices[0].beats.length ? beats.sort((a, b) => a - b) : beats;
+}
+
+const columnAt = (beats, beat) => (beat === undefined ? beats.length : beats.indexOf(beat));
+
+function widthAt(stretch, lead, columns) {
+  let width = lead;
+  for (let index = 0; index < columns.length; index++) {
+    width += Math.max(columns[index].least, columns[index].ideal * stretch);
+  }
+  return width;
+}
+
+// Lines up a bar's voices (see shapeStaff) and chord symbols ({beat, text}) in columns:
 //   {lead: from the barline to the first column, width: what the bar asks for, leastWidth,
 //    columns: [{beat, overhang: its ink to the left, least, ideal}]}
 // `least` is the gap to the next column that avoids collisions; `ideal` shows the time between.
 export function spaceBar(voices, symbols) {
-  const beats = [...new Set(voices.flatMap(voice => voice.beats))].sort((a, b) => a - b);
+  const beats = sharedBeats(voices);
   const columns = beats.map((beat, index) => {
     const sixteenths = ((beats[index + 1] ?? BEATS_PER_BAR) - beat) / SIXTEENTH;
     return {beat, overhang: 0, least: 0, ideal: SPACING.sixteenth * Math.sqrt(sixteenths)};
   });
-  const columnAt = beat => (beat === undefined ? beats.length : beats.indexOf(beat));
 
   const needs = symbols.map(({beat, text}, index) => ({
-    from: columnAt(beat),
-    to: columnAt(symbols[index + 1]?.beat),
+    from: columnAt(beats, beat),
+    to: columnAt(beats, symbols[index + 1]?.beat),
     distance: symbolWidth(text) + SPACING.betweenSymbols,
   }));
-  for (const voice of voices) {
-    voice.shapes.forEach((shape, index) => {
-      const from = columnAt(voice.beats[index]);
-      const distance = noteDistance(shape, voice.shapes[index + 1]);
-      needs.push({from, to: columnAt(voice.beats[index + 1]), distance});
-      columns[from].overhang = Math.max(columns[from].overhang, -shape.box.left);
-    });
+  for (let staff = 0; staff < voices.length; staff++) {
+    const {shapes, beats: own} = voices[staff];
+    for (let index = 0; index < shapes.length; index++) {
+      const from = columnAt(beats, own[index]);
+      const distance = noteDistance(shapes[index], shapes[index + 1]);
+      needs.push({from, to: columnAt(beats, own[index + 1]), distance});
+      columns[from].overhang = Math.max(columns[from].overhang, -shapes[index].box.left);
+    }
   }
   // Neighbours first, since the room that they take also serves the longer spans.
-  needs.sort((a, b) => a.to - a.from - (b.to - b.from));
-  for (const need of needs) keepApart(columns, need);
+  if (columns.length > 1) needs.sort((a, b) => a.to - a.from - (b.to - b.from));
+  for (let index = 0; index < needs.length; index++) keepApart(columns, needs[index]);
 
   const lead = Math.max(SPACING.afterBarline, columns[0].overhang + SPACING.barlineToAccidental);
-  const widthAt = stretch =>
-    columns.reduce((sum, {least, ideal}) => sum + Math.max(least, ideal * stretch), lead);
-  return {lead, columns, width: widthAt(1), leastWidth: widthAt(SPACING.tightest)};
+  const leastWidth = widthAt(SPACING.tightest, lead, columns);
+  return {lead, columns, width: widthAt(1, lead, columns), leastWidth};
 }
 
 // The factor on every ideal gap that fills `room`, when no gap may be less than its least.

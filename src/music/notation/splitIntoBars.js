@@ -31,7 +31,8 @@ const REST_VALUES = [
 ];
 
 function longestValue(values, place, room) {
-  for (const candidate of values) {
+  for (let index = 0; ; index++) {
+    const candidate = values[index];
     const {length, starts, alone} = candidate;
     if (length <= room && starts.includes(place)) return candidate;
     if (length === room && alone.includes(place)) return candidate;
@@ -51,7 +52,7 @@ function snap(event) {
 // sixteenths, and each ends where the next begins; of two that begin together, the longer stays.
 export function splitIntoBars(events, bars) {
   const total = bars * BAR;
-  const result = Array.from({length: bars}, () => []);
+  const result = new Array(bars).fill(null).map(() => []);
 
   const write = (event, start, end) => {
     for (let at = start; at < end;) {

@@ -1,16 +1,19 @@
 import {Note} from 'tonal';
+import {createMemory} from '../memory.js';
 import {spellKey} from './key.js';
 import {CHROMATIC_FIFTHS, degreeAt} from './modes.js';
 import {bassDegree} from './numerals.js';
-import {pitchClass, withAccidentalSigns} from './pitch.js';
+import {fifthsOfName, nameOfFifths, pitchClass, withAccidentalSigns} from './pitch.js';
 import {bassPitchClass, chordPitchClasses, QUALITIES} from './qualities.js';
 import {chordRole} from './roles.js';
 
 const accidentalCount = name => name.length - 1;
 
+const nameAbove = (name, fifths) => nameOfFifths(fifthsOfName(name) + fifths);
+
 function spellTones(tonicName, rootFifths, quality) {
-  const stackOn = root => QUALITIES[quality].fifths.map(tone => Note.transposeFifths(root, tone));
-  const root = Note.transposeFifths(tonicName, rootFifths);
+  const stackOn = root => QUALITIES[quality].fifths.map(tone => nameAbove(root, tone));
+  const root = nameAbove(tonicName, rootFifths);
   if (accidentalCount(root) > 1) return stackOn(Note.simplify(root));
   const tones = stackOn(root);
   return tones.some(tone => accidentalCount(tone) > 2) ? stackOn(Note.enharmonic(root)) : tones;
@@ -19,7 +22,7 @@ function spellTones(tonicName, rootFifths, quality) {
 // A note that is in no chord: as the key spells it, without a double accidental foreign to the key.
 export function spellLoneNote(key, pitch) {
   const semitones = pitchClass(pitch - key.tonic);
-  const name = Note.transposeFifths(spellKey(key).tonicName, CHROMATIC_FIFTHS[semitones]);
+  const name = nameAbove(spellKey(key).tonicName, CHROMATIC_FIFTHS[semitones]);
   return accidentalCount(name) > 1 && !degreeAt(key.mode, semitones) ? Note.simplify(name) : name;
 }
 
@@ -53,8 +56,7 @@ function resolutionOf(chord, next) {
   return fall === 7 || fall === 1 ? `${fall}${QUALITIES[next.quality].hasMinorThird}` : '';
 }
 
-const CACHE_LIMIT = 2000;
-const cache = new Map();
+const recall = createMemory(1000);
 
 // What {root, quality, bass} means in a key, before `next` (if any):
 //   {romanNumeral, function: 'T' | 'S' | 'D' | 'other', tag, spelling}
@@ -63,13 +65,7 @@ const cache = new Map();
 // The result is shared, so it must not be changed.
 export function describeChord(key, chord, next) {
   const id = `${key.tonic} ${key.spellFlats} ${key.mode} ${chord.root} ${chord.quality} ${chord.bass} ${resolutionOf(chord, next)}`;
-  let description = cache.get(id);
-  if (!description) {
-    if (cache.size >= CACHE_LIMIT) cache.clear();
-    description = describe(key, chord, next);
-    cache.set(id, description);
-  }
-  return description;
+  return recall(id, () => describe(key, chord, next));
 }
 
 // `style` is 'text' (Cmaj7), 'jazz' (CΔ7) or 'ascii' (Bbm7b5).

@@ -1,6 +1,6 @@
 import {Note} from 'tonal';
 import {MODES} from './modes.js';
-import {withAccidentalSigns} from './pitch.js';
+import {fifthsOfName, withAccidentalSigns} from './pitch.js';
 
 const MOST_ACCIDENTALS = 7;
 
@@ -12,7 +12,7 @@ export const pitchClassName = (pitch, spellFlats) =>
 export function spellKey({tonic, spellFlats, mode}) {
   const spell = flats => {
     const tonicName = pitchClassName(tonic, flats);
-    return {tonicName, fifths: Note.get(tonicName).coord[0] + MODES[mode].signatureShift};
+    return {tonicName, fifths: fifthsOfName(tonicName) + MODES[mode].signatureShift};
   };
   const asked = spell(spellFlats);
   return Math.abs(asked.fifths) > MOST_ACCIDENTALS ? spell(!spellFlats) : asked;

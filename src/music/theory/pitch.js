@@ -1,7 +1,25 @@
-import {Interval} from 'tonal';
+import {Interval, Note} from 'tonal';
 
 // Spelling works on the line of fifths: from C, G is 1, F is -1, F♯ is 6 and G♭ is -6.
 export const fifthsOfInterval = name => Interval.get(name).coord[0];
+
+// tonal parses names on every call, so its answers are kept. There are a few dozen of each.
+const names = new Map();
+const notes = new Map();
+
+// -2 → 'Bb'
+export function nameOfFifths(fifths) {
+  if (!names.has(fifths)) names.set(fifths, Note.transposeFifths('C', fifths));
+  return names.get(fifths);
+}
+
+// 'Bb' → {letter: 'B', alt: -1, chroma: 10, coord: [fifths]}
+export function noteNamed(name) {
+  if (!notes.has(name)) notes.set(name, Note.get(name));
+  return notes.get(name);
+}
+
+export const fifthsOfName = name => noteNamed(name).coord[0];
 
 export const pitchClass = semitones => ((semitones % 12) + 12) % 12;
 
@@ -11,4 +29,4 @@ export const PITCH_CLASSES = Array.from({length: 12}, (_, index) => index);
 
 // 'Bb' → 'B♭'
 export const withAccidentalSigns = name =>
-  name[0] + name.slice(1).replace(/b/g, '♭').replace(/#/g, '♯');
+  name.length === 1 ? name : name[0] + name.slice(1).replace(/b/g, '♭').replace(/#/g, '♯');

@@ -1,3 +1,4 @@
+import {createMemory} from '../memory.js';
 import {pitchClass} from '../theory/pitch.js';
 import {lowestBass} from './bassLine.js';
 import {listShapes} from './shapes.js';
@@ -11,9 +12,9 @@ const C3 = 48;
 const G3 = 55;
 
 // Below C3 nothing is tighter than a fourth, and only a fifth on the bass rings clear.
-function isMuddy(bass, upper) {
-  if (upper[0] >= C3) return upper[0] - bass < FOURTH;
-  return upper[0] - bass !== FIFTH || upper[1] - upper[0] < FOURTH;
+function isMuddy(bass, bottom, lowestGap) {
+  if (bottom >= C3) return bottom - bass < FOURTH;
+  return bottom - bass !== FIFTH || lowestGap < FOURTH;
 }
 
 function countLowSeconds(upper) {
@@ -37,9 +38,10 @@ function placeShapes(styleName, {root, quality}, bass) {
     const span = notes[notes.length - 1] - notes[0];
     const first = floor + pitchClass(root + notes[0] - floor);
     for (let bottom = first; bottom + span <= high; bottom += OCTAVE) {
+      if (isMuddy(bass, bottom, notes[1] - notes[0])) continue;
       const upper = notes.slice();
-      for (let voice = 0; voice < upper.length; voice++) upper[voice] += bottom - notes[0];
-      if (isMuddy(bass, upper)) continue;
+      const shift = bottom - notes[0];
+      for (let voice = 0; voice < upper.length; voice++) upper[voice] += shift;
       const top = bottom + span;
       voicings.push({
         upper,
@@ -53,8 +55,7 @@ function placeShapes(styleName, {root, quality}, bass) {
   return voicings;
 }
 
-const CACHE_LIMIT = 600;
-const cache = new Map();
+const recall = createMemory(300);
 
 // Every playable way to voice {root, quality, bass} in a style:
 //   [{upper: MIDI notes above the bass, top, perfect, flaws, offCentre}]
@@ -62,11 +63,5 @@ const cache = new Map();
 export function listVoicings(styleName, chord) {
   const bass = lowestBass(chord);
   const id = `${styleName} ${chord.root} ${chord.quality} ${bass}`;
-  let voicings = cache.get(id);
-  if (!voicings) {
-    if (cache.size >= CACHE_LIMIT) cache.clear();
-    voicings = placeShapes(styleName, chord, bass);
-    cache.set(id, voicings);
-  }
-  return voicings;
+  return recall(id, () => placeShapes(styleName, chord, bass));
 }
