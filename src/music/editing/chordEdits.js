@@ -36,13 +36,12 @@ export function changeKey(project, key) {
   const up = pitchClass((key.tonic ?? project.tonic) - project.tonic);
   if (up === 0) return key;
   const shift = up > 6 ? up - 12 : up;
-  const moved = pitch => (pitch === null ? null : pitchClass(pitch + shift));
   return {
     ...key,
     chords: project.chords.map(chord => ({
       ...chord,
-      root: moved(chord.root),
-      bass: moved(chord.bass),
+      root: pitchClass(chord.root + shift),
+      bass: Number.isInteger(chord.bass) ? pitchClass(chord.bass + shift) : null,
     })),
     melody: fitToGrid(project.melody.map(note => ({...note, pitch: note.pitch + shift}))),
   };

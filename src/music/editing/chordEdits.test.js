@@ -96,6 +96,13 @@ test('a new tonic transposes chords and melody, and keeps numerals and warnings'
   });
 });
 
+test('a new tonic gives no bass to a stored chord that lacks the field', () => {
+  const project = makeProject();
+  const chords = project.chords.map(({bass, ...chord}) => chord);
+  const moved = reviseProject(project, changeKey({...project, chords}, {tonic: 2}));
+  expect(pluck(moved, 'bass')).toEqual([null, null, null, null]);
+});
+
 test('a new mode keeps every note', () => {
   check(anyProject, fc.constantFrom(...MODE_NAMES), (project, mode) => {
     const renamed = reviseProject(project, changeKey(project, {mode}));
