@@ -5,7 +5,7 @@ import {spellKey} from './theory/key.js';
 import {degreeAt} from './theory/modes.js';
 import {noteNamed, pitchClass} from './theory/pitch.js';
 import {QUALITIES} from './theory/qualities.js';
-import {barsNeeded, endBeat} from './time.js';
+import {barsNeeded, byStart, endBeat} from './time.js';
 
 const CHORD_VELOCITY = 76;
 
@@ -34,7 +34,7 @@ function nameOutsideChord(key, midi, nextMidi) {
 function spellMelody(key, melody, chords) {
   let under = 0;
   return [...melody]
-    .sort((a, b) => a.startBeat - b.startBeat)
+    .sort(byStart)
     .map(({pitch, startBeat, durationBeats, velocity}, index, notes) => {
       while (under < chords.length && endBeat(chords[under]) <= startBeat) under++;
       const name =

@@ -6,7 +6,7 @@ import {createAction} from '@reduxjs/toolkit';
 export const projectCreated = createAction('projects/created');
 // {project, merge?: {tag, time}}
 export const projectEdited = createAction('projects/edited');
-// {id, name, updatedAt}
+// {id, name, updatedAt?}
 export const projectRenamed = createAction('projects/renamed');
 // {id, updatedAt}
 export const editUndone = createAction('projects/undone');

@@ -2,14 +2,11 @@ import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {space} from '~/common/theme';
+import {BAND_TOPS, BORROWING_BAND, tensionBand} from '~/music/generation/colours';
 import {Choice} from '../basics/Choice';
 import {Column, Row, WrappingRow} from '../basics/Layout';
 import {Dial} from '../dial/Dial';
 import {VoicingChoice} from './VoicingChoice';
-
-const BAND_TOPS = [20, 40, 60, 80];
-const BORROWING_BAND = 3;
-const tensionBand = tension => BAND_TOPS.filter(top => tension > top).length;
 
 const BRIGHTNESS_MARKS = [35, 65];
 const CHORDS_PER_BAR = [1, 2].map(count => ({value: count, text: String(count)}));

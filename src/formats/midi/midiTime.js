@@ -1,10 +1,10 @@
 import {BEATS_PER_BAR} from '../../music/limits.js';
+import {byStart} from '../../music/time.js';
 
 const DEFAULT_TEMPO = 120;
 const NO_METER = {startBeat: 0, barBeats: BEATS_PER_BAR, beats: null, beatType: null};
 
-export const inTimeOrder = (tracks, list) =>
-  tracks.flatMap(track => track[list]).sort((a, b) => a.startBeat - b.startBeat);
+export const inTimeOrder = (tracks, list) => tracks.flatMap(track => track[list]).sort(byStart);
 
 // The last of these events that starts at or before the beat.
 export function inForceAt(events, beat) {

@@ -1,7 +1,6 @@
 import {damaged} from '../refusal.js';
-import {readNumber} from './readNotes.js';
 import {stretchBar} from './scorePart.js';
-import {attribute} from './xmlText.js';
+import {attribute, readNumber} from './xmlText.js';
 
 const MODE_WORDS = /^(major|minor|ionian|dorian|phrygian|lydian|mixolydian|aeolian|locrian)$/;
 

@@ -1,29 +1,19 @@
-import {clamp} from '../../music/limits.js';
+import {clamp, DEFAULT_VELOCITY, VELOCITY_RANGE} from '../../music/limits.js';
 import {damaged} from '../refusal.js';
 import {moveBy} from './scorePart.js';
-import {attribute} from './xmlText.js';
+import {attribute, readNumber} from './xmlText.js';
 
 const STEP_SEMITONES = new Map(Object.entries({C: 0, D: 2, E: 4, F: 5, G: 7, A: 9, B: 11}));
 const LONGEST_BEATS = 1e6;
-const VELOCITY_RANGE = {min: 1, max: 127};
 
 // A note's `dynamics` is a percentage of this velocity.
 const FORTE = 90;
-
-// A note without `dynamics` is as loud as one drawn on the grid.
-const UNMARKED_VELOCITY = 96;
-
-export function readNumber(text) {
-  const number = Number(text);
-  if (Number.isFinite(number) && (number !== 0 || text.includes('0'))) return number;
-  throw damaged('A number is garbled');
-}
 
 function readVelocity(tag) {
   const dynamics = Number(attribute(tag, 'dynamics'));
   return dynamics > 0
     ? clamp(Math.round((dynamics * FORTE) / 100), VELOCITY_RANGE)
-    : UNMARKED_VELOCITY;
+    : DEFAULT_VELOCITY;
 }
 
 // Handlers for the elements that sound or take time. They add to `score.part`.

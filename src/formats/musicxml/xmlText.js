@@ -13,6 +13,12 @@ function resolve(reference, name, decimal, hex) {
 // Resolves XML's own references. An entity that the file declares stays as it is written.
 export const unescapeXml = text => (text.includes('&') ? text.replace(REFERENCE, resolve) : text);
 
+export function readNumber(text) {
+  const number = Number(text);
+  if (Number.isFinite(number) && (number !== 0 || text.includes('0'))) return number;
+  throw damaged('A number is garbled');
+}
+
 export function skipPast(xml, ending, from) {
   const at = xml.indexOf(ending, from);
   if (at < 0) throw damaged(`The XML ends before "${ending}"`);

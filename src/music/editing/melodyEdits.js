@@ -1,9 +1,7 @@
-import {BEATS_PER_BAR, clamp, SIXTEENTH} from '../limits.js';
+import {BEATS_PER_BAR, clamp, DEFAULT_VELOCITY, SIXTEENTH} from '../limits.js';
 import {detectKey} from '../melody/detectKey.js';
 import {prefersFlats, spellKey} from '../theory/key.js';
 import {soundsAt} from '../time.js';
-
-const DRAWN_VELOCITY = 96;
 
 // A melody is in time order, one note at a time. A cell is a place on the grid: {pitch, beat}.
 export const noteAt = (melody, {pitch, beat}) =>
@@ -17,7 +15,7 @@ export function fitNote({melody, bars}, note, beats) {
 }
 
 export const newNote = (tune, {pitch, beat}, beats) =>
-  fitNote(tune, {pitch, startBeat: beat, velocity: DRAWN_VELOCITY}, beats);
+  fitNote(tune, {pitch, startBeat: beat, velocity: DEFAULT_VELOCITY}, beats);
 
 // Takes a fitted note. It replaces one that starts with it, and ends one that is still sounding.
 export function putNote(melody, note) {

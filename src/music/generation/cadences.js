@@ -1,5 +1,4 @@
-const isStable = chord =>
-  chord.target === undefined && (chord.triad === 'maj' || chord.triad === 'min');
+const isStable = chord => chord.target === undefined && chord.hasPerfectFifth;
 
 // Mixolydian's I7 is diatonic, but no place to begin or end.
 export const isHome = chord => chord.isTonic && chord.quality !== '7';

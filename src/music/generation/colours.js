@@ -9,9 +9,16 @@ const COLOURS = [
   {tag: 'tritoneSub', first: 0.1, last: 0.23},
 ];
 
+// The highest Tension of each band but the last.
+export const BAND_TOPS = COLOURS.map((_, band) => (band + 1) * BAND_WIDTH);
+export const BORROWING_BAND = COLOURS.findIndex(({tag}) => tag === 'borrowed') + 1;
+
+// 0 for plain triads, and one more for each colour unlocked.
+export const tensionBand = tension => BAND_TOPS.filter(top => tension > top).length;
+
 // What a Tension asks for: {newest: a tag or undefined, shares: {tag: share, 0 while locked}}.
 export function coloursAt(tension) {
-  const band = Math.ceil(tension / BAND_WIDTH) - 1;
+  const band = tensionBand(tension);
   const progress = tension / BAND_WIDTH - band;
   const shares = {};
   COLOURS.forEach(({tag, first, last, later}, index) => {

@@ -69,10 +69,10 @@ const rise = (from, to) => pitchClass(to.semitones - from.semitones);
 
 // One chord has a note that the other sharpens or flattens, as A♭ in iv against A in vi.
 const contradicts = (from, to) =>
-  from.spelling.some(
+  from.fifths.some(
     tone =>
-      to.spelling.includes(tone + CHROMATIC_SEMITONE) ||
-      to.spelling.includes(tone - CHROMATIC_SEMITONE),
+      to.fifths.includes(tone + CHROMATIC_SEMITONE) ||
+      to.fifths.includes(tone - CHROMATIC_SEMITONE),
   );
 
 function plainMove(from, to) {
@@ -99,7 +99,7 @@ function moveToDominant(from, to, chords) {
 
 // A chain of dominants is rarer than a plain arrival, and so is arriving on a borrowed chord.
 function resolution(from, to) {
-  if (to.semitones !== from.target || to.triad === 'dim' || to.triad === 'aug') return 0;
+  if (to.semitones !== from.target || !to.hasPerfectFifth) return 0;
   if (to.colour === 'diatonic') return 1;
   if (to.colour === 'borrowed') return isCadenceChord(to) ? 0.7 : 0;
   return to.colour === 'secondaryDominant' && from.target !== 0 ? 0.7 : 0;
@@ -108,7 +108,7 @@ function resolution(from, to) {
 // A diminished chord rises a semitone or falls a fifth; on the leading note it only rises.
 function resolvesDiminished(from, to) {
   const interval = rise(from, to);
-  if (to.target !== undefined || to.triad === 'dim' || to.triad === 'aug') return false;
+  if (to.target !== undefined || !to.hasPerfectFifth) return false;
   return interval === 1 || (interval === FIFTH_DOWN && from.semitones !== 11);
 }
 

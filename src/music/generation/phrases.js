@@ -1,4 +1,5 @@
-const PHRASE_BARS = 4;
+import {PHRASE_BARS} from '../limits.js';
+
 const CADENCE_SLOTS = 2;
 const DECEPTIVE_CHANCE = 0.3;
 

@@ -1,3 +1,5 @@
+import {MOST_SHORT_SLOTS} from './shortWalks.js';
+
 // What a progression loses, in score, for each one picked that it matches throughout, and for each
 // that closes the same way.
 const LIKENESS_COST = 0.03;
@@ -14,7 +16,7 @@ function slotsApart(a, b) {
 // are taken only when nothing else is left.
 export function pickDistinct(entries, count) {
   const slots = entries[0].walk.length;
-  const leastApart = slots <= 4 ? 1 : Math.max(2, Math.floor(slots / 4));
+  const leastApart = slots <= MOST_SHORT_SLOTS ? 1 : Math.max(2, Math.floor(slots / 4));
   const rivals = entries.map(entry => ({entry, worth: entry.score, nearest: leastApart}));
   const merit = ({worth, nearest}) => worth + nearest * TOO_CLOSE_COST;
   const picked = [];

@@ -98,8 +98,8 @@ function listChords(mode) {
   const chords = [];
   for (const family of families) {
     const {semitones, target, colour} = family;
-    const next =
-      target === undefined ? {semitones, quality: 'maj'} : {semitones: target, quality: 'maj'};
+    // Before its own root, a chord points nowhere.
+    const next = {semitones: target ?? semitones, quality: 'maj'};
     for (const quality of family.qualities) {
       const role = chordRole(mode, {semitones, quality}, next);
       const triad = triadOf(quality);
@@ -115,9 +115,10 @@ function listChords(mode) {
         tag: role.tag,
         function: role.function,
         hasSeventh: QUALITIES[quality].hasSeventh,
+        hasPerfectFifth: QUALITIES[quality].hasPerfectFifth,
         isTonic: semitones === 0 && colour === 'diatonic',
         mask: toneMask(semitones, quality),
-        spelling: QUALITIES[quality].fifths.map(tone => role.rootFifths + tone),
+        fifths: QUALITIES[quality].fifths.map(tone => role.rootFifths + tone),
       });
     }
   }
@@ -131,6 +132,6 @@ const vocabularies = {};
 //   colour              diatonic, secondaryDominant, borrowed or tritoneSub
 //   target              the root that must come next, for a chord that points at one
 //   skeleton            a number that chords share if they differ only by a seventh or ninth
-//   spelling            its tones on the line of fifths
+//   fifths              its tones on the line of fifths
 // A chord with two readings, such as II and V/V, is listed once for each.
 export const vocabularyOf = mode => (vocabularies[mode] ??= listChords(mode));

@@ -10,8 +10,11 @@ const BORROWED_TILT = 5;
 const COLOUR_GAIN = {secondaryDominant: 8, borrowed: 8, tritoneSub: 11};
 const DOMINANT_FORMS = {maj: 0.15, 7: 1, 9: 0.25};
 
+// Brightness from -1 to 1, to set against a chord's `shade`.
+export const leanOf = brightness => brightness / 50 - 1;
+
 function tasteOf({colour, weight, shade, isSignature}, brightness) {
-  const lean = brightness / 50 - 1;
+  const lean = leanOf(brightness);
   if (colour === 'borrowed') return weight * BORROWED_TILT ** (lean * shade);
   if (isSignature && lean < 0) return weight * DIATONIC_TILT ** (-lean / 3);
   return weight * DIATONIC_TILT ** (lean * shade);

@@ -1,5 +1,5 @@
 import {isDominant, isHome} from '../generation/cadences.js';
-import {BEATS_PER_BAR} from '../limits.js';
+import {BEATS_PER_BAR, PHRASE_BARS} from '../limits.js';
 
 // Where in a tune the tonic and the dominant are at home, and where chords change. All are log
 // weights, rounded from a fit to lead sheets.
@@ -7,8 +7,7 @@ const TONIC = {anywhere: 0.6, opening: 2.5, phraseStart: 0.8, periodEnd: 0.6, en
 const DOMINANT = {weakSlot: 0.9, secondBarEnd: 0.8, beforeClose: 1.8};
 const HOLD = {withinBar: 0.6, intoWeakBar: 0.1, intoStrongBar: -0.8, underStillTune: -1.6};
 
-const PHRASE_BARS = 4;
-const PERIOD_BARS = 8;
+const PERIOD_BARS = 2 * PHRASE_BARS;
 
 // Phrases count from the tune's first full bar, after any silence or pickup.
 function firstFullBar(melody) {

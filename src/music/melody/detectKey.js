@@ -1,7 +1,7 @@
 import {BEATS_PER_BAR} from '../limits.js';
 import {MODE_NAMES, MODES} from '../theory/modes.js';
 import {PITCH_CLASSES, pitchClass, semitonesOfFifths} from '../theory/pitch.js';
-import {barsNeeded, endBeat} from '../time.js';
+import {barsNeeded, byStart, endBeat} from '../time.js';
 
 // How often tunes use the seven degrees, in percent: throughout, to open and to close.
 const SHARES = {
@@ -69,7 +69,7 @@ function countLeaps(notes) {
 // A tune opens with its first note on a downbeat, and closes with the longest note of its last bar.
 // That passes over pickups, into the tune and into its repeat.
 function summarize(melody) {
-  const notes = [...melody].sort((a, b) => a.startBeat - b.startBeat);
+  const notes = [...melody].sort(byStart);
   const counts = PITCH_CLASSES.map(() => 0);
   const beats = PITCH_CLASSES.map(() => 0);
   for (const {pitch, durationBeats} of notes) {

@@ -1,5 +1,5 @@
 import {isDominant} from '../generation/cadences.js';
-import {buildChain} from '../generation/weights.js';
+import {buildChain, leanOf} from '../generation/weights.js';
 import {writeOut} from '../generation/writeOut.js';
 import {BEATS_PER_BAR} from '../limits.js';
 import {barsNeeded} from '../time.js';
@@ -38,9 +38,8 @@ function admittedChords(chords, slot) {
 
 // What a chord gains in any slot.
 function standingOf(chord, brightness) {
-  let standing = BRIGHTNESS_PULL * (brightness / 50 - 1) * chord.family.shade;
-
-  if (chord.triad === 'dim' || chord.triad === 'aug') standing += UNSTABLE_CHORD;
+  let standing = BRIGHTNESS_PULL * leanOf(brightness) * chord.family.shade;
+  if (!chord.hasPerfectFifth) standing += UNSTABLE_CHORD;
   else if (chord.function === 'T' && !chord.isTonic) standing += MEDIANT;
   return standing;
 }
@@ -69,7 +68,6 @@ function bestWalk(chain, slots, places, brightness) {
   let paths = [];
   slots.forEach((slot, index) => {
     const place = places[index];
-
     paths = admittedChords(chain.chords, slot).map(chord => {
       let before;
       let total =

@@ -1,7 +1,7 @@
+import {PHRASE_BARS} from '../limits.js';
 import {FINAL_BARLINE_WIDTH, openingWidth} from './drawFrame.js';
 
-export const LONGEST_LINE = 8;
-const PHRASE = 4;
+export const LONGEST_LINE = 2 * PHRASE_BARS;
 // More than a phrase goes on one line only with this much room to spare.
 const LONG_LINE_EASE = 1.1;
 // Sparse music stops short of the margin, rather than stretch further than this.
@@ -31,7 +31,7 @@ export function breakLines({fifths, bars}, width) {
     }
     const ending = firstBar + count === bars.length ? FINAL_BARLINE_WIDTH : 0;
     const fixed = openingWidth(fifths, firstBar === 0) + ending;
-    if (count === 1 || fixed + (count > PHRASE ? music * LONG_LINE_EASE : tight) <= width) {
+    if (count === 1 || fixed + (count > PHRASE_BARS ? music * LONG_LINE_EASE : tight) <= width) {
       lines.push({firstBar, count, fixed, music});
     } else {
       place(firstBar, size / 2);

@@ -5,7 +5,7 @@ const PENALTY_WEIGHT = 1000;
 const NONE = 1 << 29;
 
 // A chain is its last link: {voicing, cost, offCentre, before}, with totals for the whole chain.
-const beats = (cost, offCentre, rival) =>
+const isBetter = (cost, offCentre, rival) =>
   !rival || cost < rival.cost || (cost === rival.cost && offCentre < rival.offCentre);
 
 function openChains({voicings, penalties}) {
@@ -42,7 +42,7 @@ function extendChains(chains, {voicings, penalties}) {
       const voicing = voicings[index];
       const cost = before.cost + least;
       const offCentre = before.offCentre + voicing.offCentre;
-      if (beats(cost, offCentre, arrivals[index])) {
+      if (isBetter(cost, offCentre, arrivals[index])) {
         arrivals[index] = {voicing, cost, offCentre, before};
       }
     }
@@ -58,7 +58,7 @@ export function chooseChain(slots, lead) {
   for (const slot of slots) chains = chains ? extendChains(chains, slot) : openChains(slot);
 
   let link = chains.reduce((best, chain) =>
-    beats(chain.cost, chain.offCentre, best) ? chain : best,
+    isBetter(chain.cost, chain.offCentre, best) ? chain : best,
   );
   const chosen = new Array(slots.length);
   for (let index = slots.length - 1; index >= 0; index--, link = link.before) {

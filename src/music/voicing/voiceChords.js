@@ -1,4 +1,4 @@
-import {endBeat} from '../time.js';
+import {byStart, endBeat} from '../time.js';
 import {openingNeighbour, placeBass} from './bassLine.js';
 import {chooseChain} from './chooseChain.js';
 import {listVoicings, perfectInterval} from './listVoicings.js';
@@ -12,7 +12,7 @@ const OVERSHOOT_PER_FLAW = 3;
 function pitchesOver(chords, melody) {
   const pitches = chords.map(() => []);
   let first = 0;
-  for (const note of [...melody].sort((a, b) => a.startBeat - b.startBeat)) {
+  for (const note of [...melody].sort(byStart)) {
     while (first < chords.length && endBeat(chords[first]) <= note.startBeat) first++;
     const end = endBeat(note);
     for (let index = first; index < chords.length && chords[index].startBeat < end; index++) {

@@ -6,6 +6,7 @@ import {
   MAX_CHORDS,
   SIXTEENTH,
   TEMPO_RANGE,
+  VELOCITY_RANGE,
   VOICINGS,
 } from '~/music/limits';
 import {MODE_NAMES} from '~/music/theory/modes';
@@ -45,7 +46,7 @@ const isNote = shaped({
   pitch: isMidiNote,
   startBeat: within({min: 0, max: MELODY_BEATS, step: SIXTEENTH}),
   durationBeats: within({min: SIXTEENTH, max: MELODY_BEATS, step: SIXTEENTH}),
-  velocity: within({min: 1, max: 127}),
+  velocity: within(VELOCITY_RANGE),
 });
 
 // The fields that a Library row shows too.
