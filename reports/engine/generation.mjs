@@ -1,32 +1,19 @@
-import {Voicing} from 'tonal';
 import {generateCandidates} from '../../src/music/generation/generateCandidates.js';
 import {rankChoices} from '../../src/music/generation/suggestChords.js';
+import {DEFAULT_INPUTS} from '../../src/music/inputs.js';
 import {VOICINGS} from '../../src/music/limits.js';
-import {chordSymbol} from '../../src/music/theory/describe.js';
-import {pitchClassName} from '../../src/music/theory/key.js';
 import {MODE_NAMES} from '../../src/music/theory/modes.js';
 import {PITCH_CLASSES} from '../../src/music/theory/pitch.js';
 import {QUALITY_NAMES} from '../../src/music/theory/qualities.js';
 import {heapGrowthKb, medianMs, report} from '../support/measure.mjs';
+import {tonalVoicingMs} from '../support/tonalVoicing.mjs';
 
 const LEAST_SPEED_UP = 5;
 const HEAP_LIMIT_KB = 512;
-const TONAL_OPTIONS = {voices: 4, spacing: 'close', bass: 'root'};
-const LARGEST = {
-  tonic: 0,
-  mode: 'ionian',
-  bars: 16,
-  chordsPerBar: 2,
-  voicing: 'close',
-  brightness: 50,
-  tension: 90,
-};
+const LARGEST = {...DEFAULT_INPUTS, bars: 16, chordsPerBar: 2, tension: 90};
 
 const results = generateCandidates(LARGEST, 0);
-const symbols = results.map(({chords}) =>
-  chords.map(({root, quality}) => chordSymbol({root: pitchClassName(root), quality}, 'ascii')),
-);
-const tonalMs = medianMs(() => symbols.forEach(each => Voicing.sequence(each, TONAL_OPTIONS)), 5);
+const tonalMs = tonalVoicingMs(results.map(({chords}) => chords));
 report("tonal's Voicing.sequence on one set's results (ms)", tonalMs.toFixed(1));
 
 for (const voicing of VOICINGS) {

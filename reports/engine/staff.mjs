@@ -1,14 +1,12 @@
 // The staff's share of an edit: from a timeline to the path data of the systems in sight.
 import {reviseProject} from '../../src/music/editing/revise.js';
 import {MAX_CHORDS, VOICINGS} from '../../src/music/limits.js';
-import {drawSystem} from '../../src/music/notation/drawSystem.js';
-import {layOutPage, systemsBetween} from '../../src/music/notation/layOutPage.js';
-import {measureScore} from '../../src/music/notation/measureScore.js';
 import {QUALITY_NAMES} from '../../src/music/theory/qualities.js';
 import {buildTimeline} from '../../src/music/timeline.js';
+import {engrave} from '../support/engrave.mjs';
 import {heapGrowthKb, medianMs, report} from '../support/measure.mjs';
+import {differentChords, SIXTEENTHS} from '../support/samples.mjs';
 
-const BOX = {width: 760, height: 700};
 const RUNS = 21;
 const EMPTY = {
   tonic: 0,
@@ -19,24 +17,10 @@ const EMPTY = {
   melody: [],
 };
 
-const chordsOf = (count, durationBeats) =>
-  Array.from({length: count}, (_, index) => ({
-    root: (index * 5) % 12,
-    quality: QUALITY_NAMES[index % QUALITY_NAMES.length],
-    durationBeats,
-  }));
-
-const sixteenths = Array.from({length: 256}, (_, index) => ({
-  pitch: 64 + ((index * 7) % 19),
-  startBeat: index / 4,
-  durationBeats: 0.25,
-  velocity: 90,
-}));
-
 const PROJECTS = {
-  '4 chords': {chords: chordsOf(4, 4)},
-  '64 four-bar chords': {chords: chordsOf(MAX_CHORDS, 16)},
-  '16 bars of sixteenths': {chords: chordsOf(32, 2), melody: sixteenths},
+  '4 chords': {chords: differentChords(4, 4)},
+  '64 four-bar chords': {chords: differentChords(MAX_CHORDS, 16)},
+  '16 bars of sixteenths': {chords: differentChords(32, 2), melody: SIXTEENTHS},
 };
 
 const replaceSecond = ({chords}, run) => ({
@@ -47,11 +31,6 @@ const replaceSecond = ({chords}, run) => ({
 
 // No bar is the same as in any run before it.
 const changeEveryBar = (_, run) => ({tonic: run % 12, voicing: VOICINGS[Math.floor(run / 12)]});
-
-function engrave(timeline) {
-  const page = layOutPage(measureScore(timeline, 'text'), BOX);
-  return systemsBetween(page, 0, BOX.height).map(index => drawSystem(page, index));
-}
 
 function edited(project, edit, count) {
   return Array.from({length: count}, (_, run) =>

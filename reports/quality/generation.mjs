@@ -1,21 +1,14 @@
 import {generateCandidates} from '../../src/music/generation/generateCandidates.js';
 import {triadOf} from '../../src/music/generation/vocabulary.js';
+import {DEFAULT_INPUTS} from '../../src/music/inputs.js';
 import {MODE_NAMES} from '../../src/music/theory/modes.js';
 import {pitchClass} from '../../src/music/theory/pitch.js';
-import {readLeadSheets} from '../../tests/support/corpus.js';
-import {report} from '../support/measure.mjs';
+import {readTunes} from '../support/leadSheets.mjs';
+import {mean, report} from '../support/measure.mjs';
+import {NEWEST_AT} from '../support/samples.mjs';
 
 const SETS = 200;
-const BASE = {
-  tonic: 0,
-  mode: 'ionian',
-  bars: 8,
-  chordsPerBar: 1,
-  voicing: 'close',
-  brightness: 50,
-  tension: 0,
-};
-const NEWEST_AT = {30: 'seventh', 50: 'secondaryDominant', 70: 'borrowed', 90: 'tritoneSub'};
+const BASE = {...DEFAULT_INPUTS, bars: 8, tension: 0};
 const FLAT_ROOTS = [1, 3, 8, 10];
 const SIGNATURES = {dorian: 'IV', phrygian: '♭II', lydian: 'II', mixolydian: '♭VII'};
 const TRIAD_COUNT = 12 * 4;
@@ -25,10 +18,9 @@ const setsFor = changes =>
   Array.from({length: SETS}, (_, run) =>
     generateCandidates({...BASE, ...changes}, firstSeed + run).map(({chords}) => chords),
   );
-const mean = values => values.reduce((sum, value) => sum + value, 0) / values.length;
 const percentOf = (items, test) => 100 * mean(items.map(item => Number(test(item))));
 const percent = value => `${value.toFixed(1)}%`;
-const triadName = ({root, quality}) => `${root} ${triadOf(quality)}`;
+const triadName = ({root, quality}) => `${root} ${triadOf(quality) ?? 'maj'}`;
 
 for (const [tension, tag] of Object.entries(NEWEST_AT)) {
   const shares = ['ionian', 'aeolian'].flatMap(mode =>
@@ -88,18 +80,14 @@ const nearest = Math.min(
 );
 report('Fewest slots between two of a set, sevenths aside', nearest, '≥ 2', nearest >= 2);
 
-function sheetTriad([root, pitchClasses], tonic) {
-  const has = semitones => pitchClasses.includes(pitchClass(root + semitones));
-  const [third, altered, fifth] = has(3) && !has(4) ? ['min', 'dim', 6] : ['maj', 'aug', 8];
-  return `${pitchClass(root - tonic)} ${has(fifth) && !has(7) ? altered : third}`;
-}
-
 const changesIn = names =>
   names.slice(1).flatMap((name, index) => (name === names[index] ? [] : [[names[index], name]]));
 
-const sheetChanges = readLeadSheets()
+const sheetChanges = readTunes()
   .filter(({mode}) => mode === 'ionian')
-  .flatMap(({chords, tonic}) => changesIn(chords.map(chord => sheetTriad(chord, tonic))));
+  .flatMap(({chords, tonic}) =>
+    changesIn(chords.map(chord => triadName({...chord, root: pitchClass(chord.root - tonic)}))),
+  );
 const counts = {};
 for (const [from, to] of sheetChanges) {
   for (const key of [from, `${from} ${to}`]) counts[key] = (counts[key] ?? 0) + 1;

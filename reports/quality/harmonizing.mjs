@@ -1,46 +1,30 @@
+import {startingInputs} from '../../src/music/inputs.js';
 import {harmonizeMelody} from '../../src/music/melody/harmonizeMelody.js';
 import {endBeat} from '../../src/music/time.js';
-import {readLeadSheets} from '../../tests/support/corpus.js';
+import {readTunes} from '../support/leadSheets.mjs';
 import {report} from '../support/measure.mjs';
+import {NEWEST_AT} from '../support/samples.mjs';
 
 const GRIDS = [
   {name: 'bar', chordsPerBar: 1, floor: 61},
   {name: 'half-bar', chordsPerBar: 2, floor: 66},
 ];
-const NEWEST_AT = {30: 'seventh', 50: 'secondaryDominant', 70: 'borrowed', 90: 'tritoneSub'};
 
-const tunes = readLeadSheets().map(tune => ({
-  ...tune,
-  melody: tune.melody.map(([pitch, startBeat, durationBeats]) => ({
-    pitch,
-    startBeat,
-    durationBeats,
-  })),
-}));
+const tunes = readTunes();
 
 const harmonize = ({melody, tonic, mode}, changes) =>
-  harmonizeMelody(melody, {
-    tonic,
-    mode,
-    chordsPerBar: 1,
-    voicing: 'close',
-    brightness: 50,
-    tension: 0,
-    ...changes,
-  });
+  harmonizeMelody(melody, {...startingInputs('harmonization'), tonic, mode, ...changes});
 
 // The percentage of the time in which our root is the transcriber's.
 function agreement(someTunes, chordsPerBar) {
   let [agreed, total] = [0, 0];
   for (const tune of someTunes) {
     const ours = harmonize(tune, {chordsPerBar});
-    for (const [root, , start, length] of tune.chords) {
-      total += length;
-      for (const chord of ours.filter(each => each.root === root)) {
-        agreed += Math.max(
-          0,
-          Math.min(start + length, endBeat(chord)) - Math.max(start, chord.startBeat),
-        );
+    for (const theirs of tune.chords) {
+      total += theirs.durationBeats;
+      for (const chord of ours.filter(each => each.root === theirs.root)) {
+        const from = Math.max(theirs.startBeat, chord.startBeat);
+        agreed += Math.max(0, Math.min(endBeat(theirs), endBeat(chord)) - from);
       }
     }
   }

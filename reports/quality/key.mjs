@@ -2,16 +2,12 @@ import {detectKey} from '../../src/music/melody/detectKey.js';
 import {spellKey} from '../../src/music/theory/key.js';
 import {MODES} from '../../src/music/theory/modes.js';
 import {pitchClass} from '../../src/music/theory/pitch.js';
-import {readLeadSheets} from '../../tests/support/corpus.js';
+import {readTunes} from '../support/leadSheets.mjs';
 import {report} from '../support/measure.mjs';
 
 const isMinor = mode => MODES[mode].semitones.includes(3);
 
-const tunes = readLeadSheets().map(({tonic, mode, melody}) => ({
-  tonic,
-  mode,
-  melody: melody.map(([pitch, startBeat, durationBeats]) => ({pitch, startBeat, durationBeats})),
-}));
+const tunes = readTunes();
 const major = tunes.filter(tune => !isMinor(tune.mode));
 const minor = tunes.filter(tune => isMinor(tune.mode));
 

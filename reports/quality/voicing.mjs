@@ -4,28 +4,20 @@ import {isSameChord} from '../../src/music/theory/qualities.js';
 import {overlaps} from '../../src/music/time.js';
 import {motionBetween} from '../../src/music/voicing/motion.js';
 import {voiceChords} from '../../src/music/voicing/voiceChords.js';
-import {readLeadSheets} from '../../tests/support/corpus.js';
 import {seededProjects} from '../../tests/support/seededProjects.js';
-import {report} from '../support/measure.mjs';
+import {readTunes} from '../support/leadSheets.mjs';
+import {mean, report} from '../support/measure.mjs';
 
 const MOTION_LIMIT = 3.45;
 
-function triadOf(root, pitchClasses) {
-  const has = semitones => pitchClasses.includes(pitchClass(root + semitones));
-  if (has(4)) return has(8) && !has(7) ? 'aug' : 'maj';
-  if (has(3)) return has(6) && !has(7) ? 'dim' : 'min';
-  return has(5) ? 'sus4' : 'maj';
-}
-
-function triadsOf(tune) {
-  const triads = [];
-  for (const [root, pitchClasses, startBeat, durationBeats] of tune.chords) {
-    const triad = {root, quality: triadOf(root, pitchClasses), startBeat, durationBeats};
-    const last = triads.at(-1);
-    if (last && isSameChord(last, triad)) last.durationBeats += durationBeats;
-    else triads.push(triad);
+function mergeRepeats(chords) {
+  const merged = [];
+  for (const chord of chords) {
+    const last = merged.at(-1);
+    if (last && isSameChord(last, chord)) last.durationBeats += chord.durationBeats;
+    else merged.push({...chord});
   }
-  return triads;
+  return merged;
 }
 
 const changesIn = chords =>
@@ -39,8 +31,6 @@ const isParallel = ([from, to]) =>
   outerInterval(from) === outerInterval(to) &&
   [0, 7].includes(outerInterval(to));
 
-const mean = values => values.reduce((sum, value) => sum + value, 0) / values.length;
-
 const meanMotion = changes =>
   mean(changes.map(([from, to]) => motionBetween(from.slice(1), to.slice(1))));
 
@@ -53,14 +43,7 @@ const clearShare = pieces =>
     ),
   );
 
-const tunes = readLeadSheets().map(tune => ({
-  chords: triadsOf(tune),
-  melody: tune.melody.map(([pitch, startBeat, durationBeats]) => ({
-    pitch,
-    startBeat,
-    durationBeats,
-  })),
-}));
+const tunes = readTunes().map(({chords, melody}) => ({chords: mergeRepeats(chords), melody}));
 const allChanges = seededProjects(1000, Date.now()).flatMap(({chords}) => changesIn(chords));
 
 for (const voicing of VOICINGS) {

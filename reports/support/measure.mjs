@@ -1,6 +1,8 @@
 export const percentile = (values, share) =>
   [...values].sort((a, b) => a - b)[Math.ceil(values.length * share) - 1];
 
+export const mean = values => values.reduce((sum, value) => sum + value, 0) / values.length;
+
 // The median time of `work(run)`, in milliseconds.
 export function medianMs(work, runs = 21) {
   const times = Array.from({length: runs}, (_, run) => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {harmonyInputs, leastTension} from '../../../tests/support/harmonyRules.js';
+import {DEFAULT_INPUTS} from '../inputs.js';
 import {describeChord} from '../theory/describe.js';
 import {MODE_NAMES, MODES} from '../theory/modes.js';
 import {pitchClass} from '../theory/pitch.js';
@@ -8,16 +9,7 @@ import {voiceChords} from '../voicing/voiceChords.js';
 import {generateCandidates} from './generateCandidates.js';
 import {triadOf} from './vocabulary.js';
 
-const PLAIN = {
-  tonic: 0,
-  spellFlats: false,
-  mode: 'ionian',
-  bars: 8,
-  chordsPerBar: 1,
-  voicing: 'close',
-  brightness: 50,
-  tension: 0,
-};
+const PLAIN = {...DEFAULT_INPUTS, bars: 8, tension: 0};
 const TAG_FROM = {diatonic: 0, seventh: 21, secondaryDominant: 41, borrowed: 61, tritoneSub: 81};
 
 const barsArb = fc.oneof(fc.integer({min: 2, max: 6}), fc.integer({min: 2, max: 16}));
