@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {harmonyInputs, leastTension} from '../../../tests/support/harmonyRules.js';
+import {DEFAULT_INPUTS} from '../inputs.js';
 import {describeChord} from '../theory/describe.js';
 import {MODE_NAMES, MODES} from '../theory/modes.js';
 import {pitchClass} from '../theory/pitch.js';
@@ -8,16 +9,7 @@ import {voiceChords} from '../voicing/voiceChords.js';
 import {generateCandidates} from './generateCandidates.js';
 import {triadOf} from './vocabulary.js';
 
-const PLAIN = {
-  tonic: 0,
-  spellFlats: false,
-  mode: 'ionian',
-  bars: 8,
-  chordsPerBar: 1,
-  voicing: 'close',
-  brightness: 50,
-  tension: 0,
-};
+const PLAIN = {...DEFAULT_INPUTS, bars: 8, tension: 0};
 const TAG_FROM = {diatonic: 0, seventh: 21, secondaryDominant: 41, borrowed: 61, tritoneSub: 81};
 
 const barsArb = fc.oneof(fc.integer({min: 2, max: 6}), fc.integer({min: 2, max: 16}));
@@ -30,6 +22,11 @@ const cases = fc
   .map(([inputs, seed]) => ({inputs, seed, set: generateCandidates(inputs, seed)}));
 
 const numerals = chords => chords.map(chord => chord.romanNumeral).join(' ');
+
+function pausesAt(chords, index, tonic) {
+  const [before, last] = [index - 1, index].map(slot => pitchClass(chords[slot].root - tonic));
+  return [7, 10, 1].includes(last) || (before === 7 && [8, 9].includes(last));
+}
 
 function expectOfEveryCandidate(holds) {
   const broken = cases.flatMap(({inputs, seed, set}) =>
@@ -96,13 +93,12 @@ describe('every candidate', () => {
   });
 
   test('pauses on a half or deceptive cadence every four bars', () => {
-    expectOfEveryCandidate((chords, {tonic, mode, chordsPerBar}) =>
-      chords.every((chord, index) => {
-        // Lydian has fewer than eight of these.
-        if (mode === 'lydian' && chords.length === 6) return true;
+    expectOfEveryCandidate((chords, {tonic, mode, chordsPerBar, tension}) =>
+      chords.every((_, index) => {
+        // Lydian's triads make fewer than eight of these.
+        if (mode === 'lydian' && chords.length === 6 && tension <= 20) return true;
         if ((index + 1) % (4 * chordsPerBar) !== 0 || index >= chords.length - 2) return true;
-        const [before, last] = [chords[index - 1], chord].map(({root}) => pitchClass(root - tonic));
-        return [7, 10, 1].includes(last) || (before === 7 && [8, 9].includes(last));
+        return pausesAt(chords, index, tonic);
       }),
     );
   });
@@ -161,6 +157,12 @@ describe('a set', () => {
         count => new Set([count]),
       ),
     );
+  });
+
+  test.each(MODE_NAMES)('of six plain bars in %s pauses as often as it can', mode => {
+    const sets = [0, 50, 100].flatMap(brightness => setsOf({mode, bars: 6, brightness}));
+    const counts = sets.map(set => set.filter(chords => pausesAt(chords, 3, 0)).length);
+    expect(new Set(counts)).toEqual(new Set([mode === 'lydian' ? 5 : 8]));
   });
 
   test('of four plain bars is the eight that need no held chord', () => {

@@ -2,8 +2,11 @@ import {halfCadenceWeight, isCadenceChord, isDominant, isHome, isSubmediant} fro
 import {planPhrases} from './phrases.js';
 
 const DRAWS = 64;
+const EVEN_DRAWS = 128;
 const SEESAW = 0.25;
 const UNVARIED = 0.1;
+// A number, so that the hot loop compares like with like.
+const NO_ROOT = -1;
 
 // Weights for a phrase's last chord and the one before it.
 const ENDINGS = {
@@ -48,12 +51,13 @@ function createWalker(chain, random) {
     const from = walk[walk.length - 1];
     const open = from ? exits[from.index] : homes;
     const chances = from ? chance[from.index] : rate;
-    const justLeft = walk[walk.length - 2]?.semitones;
+    const justLeft = walk[walk.length - 2]?.semitones ?? NO_ROOT;
     let total = 0;
-    for (let exit = 0; exit < open.length; exit++) {
+    for (let exit = 0, count = open.length; exit < count; exit++) {
       const to = open[exit];
-      const novelty = roots[to] === unvaried ? UNVARIED : roots[to] === justLeft ? SEESAW : 1;
-      total += chances[to] * reach[to] * novelty;
+      const root = roots[to];
+      const weight = chances[to] * reach[to];
+      total += root === unvaried ? weight * UNVARIED : root === justLeft ? weight * SEESAW : weight;
       running[exit] = total;
     }
     if (total === 0) return undefined;
@@ -71,7 +75,7 @@ function createWalker(chain, random) {
       const echo = isEchoing ? walk[restates + slot] : undefined;
       isEchoing &&=
         slot < kept && chance[walk[walk.length - 1].index][echo.index] * ahead[echo.index] > 0;
-      const chord = isEchoing ? echo : step(walk, ahead, echo?.semitones);
+      const chord = isEchoing ? echo : step(walk, ahead, echo?.semitones ?? NO_ROOT);
       if (!chord) return false;
       walk.push(chord);
     }
@@ -90,15 +94,25 @@ function createWalker(chain, random) {
   };
 }
 
-// Draws different progressions, phrase by phrase. Where the pauses leave too few, as in six bars
-// of Lydian, the rest are one long phrase: five slots or more then always allow `atLeast`.
+// The same moves, all equally likely.
+const levelled = chain => ({...chain, chance: chain.chance.map(row => row.map(Math.sign))});
+
+// Draws different progressions, phrase by phrase. Where the weights keep to too few, rare moves get
+// an even chance. Where the pauses themselves leave too few, as in six bars of Lydian, the rest are
+// one long phrase: five slots or more then always allow `atLeast`.
 export function drawLongWalks(chain, lengths, atLeast, random) {
-  const slots = lengths.reduce((sum, length) => sum + length);
-  const walkThrough = createWalker(chain, random);
   const walks = new Map();
-  for (let draw = 0; draw < DRAWS || walks.size < atLeast; draw++) {
-    const walk = walkThrough(planPhrases(draw < DRAWS ? lengths : [slots], random));
+  function draw(walkThrough, phrases) {
+    const walk = walkThrough(planPhrases(phrases, random));
     if (walk) walks.set(String.fromCharCode(...walk.map(chord => chord.index)), walk);
   }
+
+  const byWeight = createWalker(chain, random);
+  for (let count = 0; count < DRAWS; count++) draw(byWeight, lengths);
+  if (walks.size < atLeast) {
+    const evenly = createWalker(levelled(chain), random);
+    for (let count = 0; count < EVEN_DRAWS && walks.size < atLeast; count++) draw(evenly, lengths);
+  }
+  while (walks.size < atLeast) draw(byWeight, [lengths.reduce((sum, length) => sum + length)]);
   return [...walks.values()];
 }
