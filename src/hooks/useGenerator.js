@@ -15,6 +15,7 @@ import {
 import {createProject} from '~/redux/projects';
 import {selectSettings} from '~/redux/settings';
 import {useAudition} from './useAudition';
+import {useInputsInAddress} from './useInputsInAddress';
 import {usePlayback} from './usePlayback';
 
 export function useGenerator() {
@@ -23,6 +24,7 @@ export function useGenerator() {
   const inputs = useSelector(selectInputs);
   const set = useSelector(selectCandidateSet);
   const candidate = set?.candidates[set.cursor];
+  useInputsInAddress();
 
   // A stale candidate keeps the key that it was made in, but takes the tempo on show.
   const {tempo} = inputs;

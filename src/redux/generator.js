@@ -1,8 +1,21 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 import {generateCandidates} from '~/music/generation/generateCandidates';
 import {DEFAULT_INPUTS} from '~/music/inputs';
+import {BAR_RANGE, DIAL_RANGE, TEMPO_RANGE, VOICINGS} from '~/music/limits';
 import {newSeed} from '~/services/ids';
+import {oneOf, parseRecord, within} from '~/services/storage/checks';
+import {HEADING_CHECKS} from '~/services/storage/projectRecord';
 import {changeSettings, selectSettings} from './settings';
+
+const INPUT_CHECKS = {
+  ...HEADING_CHECKS,
+  bars: within(BAR_RANGE),
+  chordsPerBar: oneOf([1, 2]),
+  voicing: oneOf(VOICINGS),
+  brightness: within(DIAL_RANGE),
+  tension: within(DIAL_RANGE),
+  tempo: within(TEMPO_RANGE),
+};
 
 const hashOf = inputs =>
   Object.keys(DEFAULT_INPUTS)
@@ -16,6 +29,13 @@ const slice = createSlice({
   initialState: {chosen: {}, set: null},
   reducers: {
     changeInputs: (state, {payload}) => ({...state, chosen: {...state.chosen, ...payload}}),
+    // Takes `selectChosenText`'s text from outside, so only sound values count. Newer choices stay.
+    restoreInputs({chosen}, {payload}) {
+      const given = parseRecord(payload);
+      for (const name of Object.keys(DEFAULT_INPUTS)) {
+        if (INPUT_CHECKS[name](given[name])) chosen[name] ??= given[name];
+      }
+    },
     generated: (state, {payload}) => ({...state, set: payload}),
     showNextCandidate({set}) {
       set.cursor = (set.cursor + 1) % set.candidates.length;
@@ -29,7 +49,9 @@ const slice = createSlice({
 });
 
 export const generatorReducer = slice.reducer;
-export const {changeInputs, showNextCandidate} = slice.actions;
+export const {changeInputs, restoreInputs, showNextCandidate} = slice.actions;
+
+export const selectChosenText = state => JSON.stringify(state.generator.chosen);
 
 export const selectInputs = createSelector(
   [state => state.generator.chosen, selectSettings],

@@ -145,3 +145,36 @@ test('the inputs and the candidate are still there after the Editor', async ({pa
   await expect(radio(page, 'D')).toBeChecked();
   expect(await valueOf(dial(page, 'Tension'))).toBe(70);
 });
+
+test('a reload keeps the inputs and drops the set, and Back still leaves', async ({page}) => {
+  const choices = ['Flats', 'E♭', 'Dorian', '2', 'Open'];
+  for (const name of choices) await radio(page, name).tap();
+  await button(page, 'Increase Length').tap();
+  await button(page, 'Decrease Tempo').tap();
+  await setDial(dial(page, 'Brightness'), 0);
+  await setDial(dial(page, 'Tension'), 7);
+  await generate(page);
+  await expect(page).toHaveURL(url => url.searchParams.get('inputs')?.includes('"tension":70'));
+
+  await page.reload();
+  for (const name of choices) await expect(radio(page, name)).toBeChecked();
+  await expect(page.getByRole('textbox', {name: 'Length'})).toHaveValue('5');
+  await expect(page.getByRole('textbox', {name: 'Tempo'})).toHaveValue('99');
+  expect(await valueOf(dial(page, 'Brightness'))).toBe(0);
+  expect(await valueOf(dial(page, 'Tension'))).toBe(70);
+  await expect(button(page, 'Keep')).toBeDisabled();
+  await page.goBack();
+  await expect(page.getByText('No projects yet')).toBeVisible();
+});
+
+test('inputs in the address count only where they make sense', async ({page}) => {
+  const open = text => page.goto(`/generator?inputs=${encodeURIComponent(text)}`);
+  await open(JSON.stringify({tonic: 2, mode: 'locrian', bars: 999, tension: '70', id: 'x'}));
+  await generate(page);
+  await expect(page.getByText('D Ionian')).toBeVisible();
+  await expect(tiles(page)).toHaveCount(4);
+  expect(await valueOf(dial(page, 'Tension'))).toBe(30);
+
+  await open('{"tonic":2');
+  await expect(radio(page, 'C')).toBeChecked();
+});
