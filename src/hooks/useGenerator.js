@@ -16,6 +16,7 @@ import {
 import {createProject} from '~/redux/projects';
 import {selectSettings} from '~/redux/settings';
 import {useAudition} from './useAudition';
+import {useInputsInAddress} from './useInputsInAddress';
 import {usePlayback} from './usePlayback';
 
 export function useGenerator() {
@@ -24,6 +25,7 @@ export function useGenerator() {
   const inputs = useSelector(selectInputs);
   const set = useSelector(selectCandidateSet);
   const candidate = set?.candidates[set.cursor];
+  useInputsInAddress();
 
   // A stale candidate keeps the key that it was made in, but takes the tempo on show.
   const {tempo} = inputs;
