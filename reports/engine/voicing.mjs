@@ -7,6 +7,7 @@ import {tonalVoicingMs} from '../support/tonalVoicing.mjs';
 
 const LEAST_SPEED_UP = 20;
 const HEAP_LIMIT_KB = 512;
+const PASSES = 5;
 
 const eight = Array.from({length: 8}, (_, index) => differentChords(32, 2, index * 32));
 const tonalMs = tonalVoicingMs(eight);
@@ -30,12 +31,14 @@ for (const voicing of VOICINGS) {
 }
 
 const projects = seededProjects(1000, 1);
-const growth = heapGrowthKb(run => {
+function voiceProject(run) {
   const project = projects[run % projects.length];
   voiceChords(project.chords, project);
-});
+}
+// The cache fills and clears by turns. Several passes tell that swing from a leak.
+const growth = heapGrowthKb(voiceProject, PASSES * projects.length) / PASSES;
 report(
-  'Heap growth over 1,000 projects (KB)',
+  'Heap growth per 1,000 projects (KB)',
   growth.toFixed(0),
   `< ${HEAP_LIMIT_KB}`,
   growth < HEAP_LIMIT_KB,
