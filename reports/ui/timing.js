@@ -18,8 +18,8 @@ export async function slowDown(page) {
 function watch(selector) {
   const look = () => [...document.querySelectorAll(selector)];
   const isInSight = element => {
-    const {top, left, width} = element.getBoundingClientRect();
-    return width > 0 && top < innerHeight && left < innerWidth;
+    const {top, left, right} = element.getBoundingClientRect();
+    return right > 0 && top < innerHeight && left < innerWidth;
   };
   const before = look().filter(isInSight).length;
   let hasChanged = false;
@@ -29,6 +29,14 @@ function watch(selector) {
 
   window.tapTimes = new Promise(resolve => {
     let progress;
+    // A new observer is told of a size after the frame's animations, and before its paint.
+    const inNextFrame = start => {
+      const sizes = new ResizeObserver(() => {
+        sizes.disconnect();
+        onFrame(start);
+      });
+      sizes.observe(document.body);
+    };
     function onFrame(start) {
       const count = look().filter(isInSight).length;
       const isDone = count !== before || (hasChanged && count > 0);
@@ -37,7 +45,7 @@ function watch(selector) {
       afterPaint.port1.onmessage = () => {
         const elapsed = performance.now() - start;
         if (isBusy) progress ??= elapsed;
-        if (!isDone) return requestAnimationFrame(() => onFrame(start));
+        if (!isDone) return inNextFrame(start);
         observer.disconnect();
         resolve({result: elapsed, answer: progress ?? elapsed});
       };
@@ -46,7 +54,7 @@ function watch(selector) {
     const onLift = ({timeStamp}) => {
       const everything = {subtree: true, childList: true, attributes: true, characterData: true};
       observer.observe(document.body, everything);
-      requestAnimationFrame(() => onFrame(timeStamp));
+      inNextFrame(timeStamp);
     };
     addEventListener('pointerup', onLift, {capture: true, once: true});
   });

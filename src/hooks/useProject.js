@@ -10,7 +10,8 @@ import {selectProject} from '~/redux/projects';
 // without an id unless `isOptional`.
 export function useProject({isOptional = false} = {}) {
   const dispatch = useDispatch();
-  const {id} = useLocalSearchParams();
+  // A link that repeats ?id= gives a list.
+  const id = useLocalSearchParams().id?.toString();
   const project = useSelector(state => selectProject(state, id));
   const [outcome, setOutcome] = useState(null);
   const problem = !project && outcome?.id === id && outcome?.problem;

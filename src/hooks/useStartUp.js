@@ -1,5 +1,4 @@
 import {useFonts} from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import {useEffect, useLayoutEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {deviceLanguage, i18n} from '~/common/i18n';
@@ -8,14 +7,13 @@ import {loadLibrary, selectLibraryStatus} from '~/redux/library';
 import {selectSettings} from '~/redux/settings';
 import {player} from '~/services/audio/player';
 import {clearOldFiles} from '~/services/files/files';
+import {hideSplash} from '~/services/splash';
 
 const FONT_FILES = {
   [fonts.regular]: require('@expo-google-fonts/rubik/400Regular/Rubik_400Regular.ttf'),
   [fonts.medium]: require('@expo-google-fonts/rubik/500Medium/Rubik_500Medium.ttf'),
   [fonts.symbols]: require('~/assets/fonts/ChordSymbols.ttf'),
 };
-
-SplashScreen.preventAutoHideAsync();
 
 export function useStartUp() {
   const dispatch = useDispatch();
@@ -36,7 +34,7 @@ export function useStartUp() {
 
   useEffect(() => {
     if (!isReady) return;
-    SplashScreen.hide();
+    hideSplash();
     player.preload();
     clearOldFiles();
   }, [isReady]);

@@ -169,7 +169,7 @@ test('two tabs on one project: a change is followed, and a conflict keeps both',
   await expect.poll(() => storedTunes(other)).toEqual({Song: [0, 2, 6], 'Song (2)': [0, 2, 4]});
 });
 
-test('a project deleted in another tab closes, and does not come back', async ({page, context}) => {
+test('a project deleted in another tab closes, and leaves a copy', async ({page, context}) => {
   await seedStorage(page, [TUNE]);
   await stallAutosave(await openTune(page));
   await drawNote(page, 2);
@@ -179,9 +179,11 @@ test('a project deleted in another tab closes, and does not come back', async ({
   await other.getByRole('menuitem', {name: 'Delete'}).click();
   await button(other, 'Delete').click();
 
-  await expect(page.getByText('No projects yet')).toBeVisible();
+  await expect(page.getByText('Your version is kept as “Song”.')).toBeVisible();
+  for (const tab of [page, other]) await expect(rows(tab)).toHaveCount(1);
   await page.close();
-  expect(await storedProjects(other)).toEqual([]);
+  expect(await storedTunes(other)).toEqual({Song: [0, 2]});
+  expect(await storedValue(other, SONG_KEY)).toBeNull();
 });
 
 test('with a damaged index, unreadable projects are listed and the rest open', async ({page}) => {

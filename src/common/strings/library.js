@@ -33,7 +33,7 @@ export const en = {
     newer: 'A newer version of this app saved it. Update the app to open it.',
   },
   goBack: 'Go back',
-  changedElsewhere: 'This project was changed in another tab',
+  changedElsewhere: 'This project was changed or deleted in another tab',
   keptAs: 'Your version is kept as “{{name}}”.',
 };
 
@@ -72,6 +72,6 @@ export const es = {
     newer: 'Lo guardó una versión más reciente de la aplicación. Actualízala para abrirlo.',
   },
   goBack: 'Volver',
-  changedElsewhere: 'Este proyecto se modificó en otra pestaña',
+  changedElsewhere: 'Este proyecto se modificó o eliminó en otra pestaña',
   keptAs: 'Tu versión se conserva como «{{name}}».',
 };

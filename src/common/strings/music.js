@@ -5,6 +5,8 @@ export const en = {
   flats: 'Flats',
   mode: 'Mode',
   key: '{{tonic}} {{mode}}',
+  major: 'major',
+  minor: 'minor',
   modes: {
     ionian: 'Ionian',
     dorian: 'Dorian',
@@ -62,6 +64,8 @@ export const es = {
   flats: 'Bemoles',
   mode: 'Modo',
   key: '{{tonic}} {{mode}}',
+  major: 'mayor',
+  minor: 'menor',
   modes: {
     ionian: 'Jónico',
     dorian: 'Dórico',

@@ -2,12 +2,24 @@ import {memo} from 'react';
 import styled from 'styled-components/native';
 import {colors, fonts, radii, sizes} from '~/common/theme';
 import {Field} from './Field';
-import {Strong} from './Text';
+import {Caption, Strong} from './Text';
 import {Touchable} from './Touchable';
 
-// One of several. An option is {value, text, label?}; `label` is what a screen reader says.
+const LOOKS = {
+  plain: {
+    chosen: {ground: colors.primaryStrong, ink: colors.onPrimary},
+    other: {ground: colors.field, ink: colors.text},
+  },
+  quiet: {
+    chosen: {ground: 'transparent', ink: colors.primaryDeep},
+    other: {ground: 'transparent', ink: colors.text},
+  },
+};
+
+// One of several. An option is {value, text, note?, label?}; `label` is what a screen reader says.
 // `columns` lays the options out in even columns; `symbols` uses the font that has ♭ and ♯.
-export function Choice({label, hideLabel, options, value, onChange, columns, symbols, style}) {
+// `quiet` is for a choice that only qualifies the one beside it.
+export function Choice({label, hideLabel, options, value, onChange, style, ...look}) {
   return (
     <Field label={hideLabel ? null : label} style={style}>
       <Options role="radiogroup" aria-label={label}>
@@ -16,8 +28,7 @@ export function Choice({label, hideLabel, options, value, onChange, columns, sym
             key={option.value}
             {...option}
             isChosen={option.value === value}
-            columns={columns}
-            symbols={symbols}
+            {...look}
             onChange={onChange}
           />
         ))}
@@ -26,18 +37,22 @@ export function Choice({label, hideLabel, options, value, onChange, columns, sym
   );
 }
 
-const Option = memo(function Option({value, text, label, isChosen, columns, symbols, onChange}) {
+const Option = memo(function Option(props) {
+  const {value, text, note, label, isChosen, columns, symbols, quiet, onChange} = props;
+  const {ground, ink} = LOOKS[quiet ? 'quiet' : 'plain'][isChosen ? 'chosen' : 'other'];
   return (
     <Chip
       role="radio"
       label={label ?? text}
       aria-checked={isChosen}
       onPress={() => onChange(value)}
-      $isChosen={isChosen}
+      $ground={ground}
+      $isOutlined={quiet && isChosen}
       $columns={columns}>
-      <ChipText $isChosen={isChosen} $symbols={symbols}>
+      <ChipText $ink={ink} $symbols={symbols}>
         {text}
       </ChipText>
+      {note && <Note $ink={ink}>{note}</Note>}
     </Chip>
   );
 });
@@ -58,11 +73,16 @@ const Chip = styled(Touchable)`
   min-height: ${sizes.touch}px;
   padding: 0 ${props => (props.$columns ? 2 : 10)}px;
   border-radius: ${radii.control}px;
-  background-color: ${props => (props.$isChosen ? colors.primaryStrong : colors.field)};
+  background-color: ${props => props.$ground};
+  ${props => props.$isOutlined && `border: 2px solid ${colors.primary};`}
 `;
 
 const ChipText = styled(Strong)`
   font-family: ${props => (props.$symbols ? fonts.symbols : fonts.medium)};
   text-align: center;
-  color: ${props => (props.$isChosen ? colors.onPrimary : colors.text)};
+  color: ${props => props.$ink};
+`;
+
+const Note = styled(Caption)`
+  color: ${props => props.$ink};
 `;

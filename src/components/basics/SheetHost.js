@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import {createContext, memo, use, useDeferredValue, useLayoutEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -14,7 +14,9 @@ const SLIDE = {duration: 160};
 // BottomSheet takes no height of zero.
 const RESTING_HEIGHT = 1;
 const FILL = {flex: 1};
-const HIDDEN = [StyleSheet.absoluteFill, {opacity: 0, pointerEvents: 'none'}];
+// On a layer of its own, a browser moves the sheet away without painting it or the page again.
+const LAYER = [StyleSheet.absoluteFill, Platform.select({web: {willChange: 'transform'}})];
+const AWAY = {transform: [{translateX: -10000}]};
 
 // Sets the sheet on show: null, or {id, title, height, maxWidth, clearTop, onClose, content}.
 export const ShowSheet = createContext(null);
@@ -50,7 +52,7 @@ export function SheetHost({children}) {
       <View style={FILL} collapsable={false} {...coveredProps(isOpen)}>
         {children}
       </View>
-      <View style={isOpen ? StyleSheet.absoluteFill : HIDDEN} aria-hidden={!isOpen}>
+      <View style={[LAYER, !isOpen && AWAY]} aria-hidden={!isOpen}>
         <Scrim onPress={close}>
           <Lane style={{maxWidth: sheet?.maxWidth}}>
             <ShownSheet value={sheet}>

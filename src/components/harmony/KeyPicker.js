@@ -2,11 +2,14 @@ import {memo, useCallback} from 'react';
 import styled from 'styled-components/native';
 import {useTranslation} from '~/common/i18n';
 import {space} from '~/common/theme';
+import {useScreenSize} from '~/common/useScreenSize';
 import {pitchClassName} from '~/music/theory/key';
 import {MODE_NAMES} from '~/music/theory/modes';
 import {PITCH_CLASSES, withAccidentalSigns} from '~/music/theory/pitch';
 import {Choice} from '../basics/Choice';
 import {Column} from '../basics/Layout';
+
+const EVERYDAY_NAMES = {ionian: 'major', aeolian: 'minor'};
 
 // `onChange` gets the changed one of {tonic, spellFlats, mode}.
 export const KeyPicker = ({value: {tonic, spellFlats, mode}, onChange}) => (
@@ -15,6 +18,7 @@ export const KeyPicker = ({value: {tonic, spellFlats, mode}, onChange}) => (
 
 const Pickers = memo(function Pickers({tonic, spellFlats, mode, onChange}) {
   const {t} = useTranslation();
+  const {textScale} = useScreenSize();
   const pickTonic = useCallback(picked => onChange({tonic: picked}), [onChange]);
   const pickSpelling = useCallback(picked => onChange({spellFlats: picked}), [onChange]);
   const pickMode = useCallback(picked => onChange({mode: picked}), [onChange]);
@@ -34,6 +38,8 @@ const Pickers = memo(function Pickers({tonic, spellFlats, mode, onChange}) {
         />
         <Spellings
           symbols
+          quiet
+          $textScale={textScale}
           label={t('music.spelling')}
           columns={1}
           options={[
@@ -46,7 +52,11 @@ const Pickers = memo(function Pickers({tonic, spellFlats, mode, onChange}) {
       </TonicRow>
       <Choice
         label={t('music.mode')}
-        options={MODE_NAMES.map(name => ({value: name, text: t(`music.modes.${name}`)}))}
+        options={MODE_NAMES.map(name => ({
+          value: name,
+          text: t(`music.modes.${name}`),
+          note: EVERYDAY_NAMES[name] && t(`music.${EVERYDAY_NAMES[name]}`),
+        }))}
         value={mode}
         onChange={pickMode}
       />
@@ -64,5 +74,5 @@ const Tonics = styled(Choice)`
 `;
 
 const Spellings = styled(Choice)`
-  width: 50px;
+  width: ${props => 50 * props.$textScale}px;
 `;

@@ -51,7 +51,9 @@ export function ChordLane(props) {
   const reveal = useLatestCallback(index => {
     if (layout.slots[index] && !drag) scroller.reveal(layout.slots[index], layout.width);
   });
-  useLayoutEffect(() => reveal(soundingIndex), [reveal, soundingIndex]);
+  // The chord being edited stays in sight while the loop plays on.
+  const followed = selectedIndex === undefined ? soundingIndex : null;
+  useLayoutEffect(() => reveal(followed), [reveal, followed]);
   useLayoutEffect(() => reveal(spotlight?.index), [reveal, spotlight]);
 
   const drawn = drawnOf(layout.width);

@@ -1,13 +1,13 @@
 import {memo, useCallback} from 'react';
-import Animated from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import {useTranslation} from '~/common/i18n';
 import {OverflowMenu} from '../basics/OverflowMenu';
 import {ChordTile} from '../tile/ChordTile';
 import {TILE_GAP, tileHeight} from './laneLayout';
+import {SlidingView} from './SlidingView';
 
 const PLACE = {position: 'absolute', bottom: 0};
-const MAKING_ROOM = {transitionProperty: 'transform', transitionDuration: 140};
+const MAKING_ROOM = {transitionProperty: 'transform', transitionDuration: '140ms'};
 
 // `shift` is null except during a drag.
 export const LaneTile = memo(function LaneTile(props) {
@@ -23,10 +23,10 @@ export const LaneTile = memo(function LaneTile(props) {
     transform: [{translateX: shift ?? 0}],
   };
   return (
-    <Animated.View testID="chord-tile" style={[PLACE, place, shift !== null && MAKING_ROOM]}>
+    <SlidingView testID="chord-tile" style={[PLACE, place, shift !== null && MAKING_ROOM]}>
       <ChordTile {...face} width={place.width} onPress={press} />
       <Menu label={t('editor.chordMenu', {symbol: face.symbol})} getItems={getItems} />
-    </Animated.View>
+    </SlidingView>
   );
 });
 

@@ -1,5 +1,4 @@
 import {clamp} from '~/music/limits';
-import {endBeat} from '~/music/time';
 
 export const TILE_GAP = 8;
 export const tileHeight = scale => Math.ceil(104 * scale);
@@ -10,21 +9,14 @@ const NARROWEST_SLOT = 88;
 
 // A slot is a tile's place, {left, width}, gap included. A short piece stretches to fill the lane.
 export function layOutLane(chords, totalBeats, laneWidth) {
-  const beatWidth = clamp(Math.floor((4 * laneWidth) / totalBeats) / 4, BEAT_WIDTH);
-  let left = 0;
-  const slots = chords.map(({durationBeats}) => {
-    const slot = {left, width: Math.max(NARROWEST_SLOT, durationBeats * beatWidth)};
-    left += slot.width;
-    return slot;
-  });
-  const chordsEnd = chords.length > 0 ? endBeat(chords.at(-1)) : 0;
-
-  function xOfBeat(beat) {
-    const index = chords.findIndex(chord => beat < endBeat(chord));
-    if (index < 0) return left + (beat - chordsEnd) * beatWidth;
-    const {startBeat, durationBeats} = chords[index];
-    return slots[index].left + ((beat - startBeat) / durationBeats) * slots[index].width;
-  }
+  const shortest = Math.min(...chords.map(chord => chord.durationBeats));
+  const filling = clamp(Math.floor((4 * laneWidth) / totalBeats) / 4, BEAT_WIDTH);
+  const beatWidth = Math.max(filling, Math.ceil(NARROWEST_SLOT / shortest));
+  const xOfBeat = beat => beat * beatWidth;
+  const slots = chords.map(chord => ({
+    left: xOfBeat(chord.startBeat),
+    width: xOfBeat(chord.durationBeats),
+  }));
   return {slots, width: xOfBeat(totalBeats), xOfBeat};
 }
 

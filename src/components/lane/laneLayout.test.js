@@ -28,6 +28,14 @@ test('slots touch, start on their beat, and are found under a finger', () => {
   });
 });
 
+test('widths are in proportion to durations, and the narrowest holds its buttons', () => {
+  check(anyLane, ({chords, slots}) => {
+    const perBeat = slots.map((slot, index) => slot.width / chords[index].durationBeats);
+    expect(new Set(perBeat).size).toBe(1);
+    expect(Math.min(...slots.map(slot => slot.width))).toBeGreaterThanOrEqual(88);
+  });
+});
+
 test('a short piece fills the lane, with room for a melody that outlasts the chords', () => {
   const {slots, width} = laneOf([4, 8], 800, 4);
   expect(slots.map(slot => slot.width)).toEqual([200, 400]);

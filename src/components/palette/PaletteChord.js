@@ -49,18 +49,18 @@ const Chip = styled(Touchable)`
 `;
 
 export const Star = styled(Symbols)`
-  width: 18px;
+  width: 16px;
   overflow: hidden;
-  border-radius: 9px;
+  border-radius: 8px;
   background-color: ${colors.primaryStrong};
-  font-size: 11px;
-  line-height: 18px;
+  font-size: 10px;
+  line-height: 16px;
   text-align: center;
   color: ${colors.onPrimary};
 `;
 
 const CornerStar = styled(Star)`
   position: absolute;
-  top: -4px;
-  right: -3px;
+  top: -6px;
+  right: -5px;
 `;

@@ -1,3 +1,4 @@
+import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {useTranslation} from '~/common/i18n';
@@ -5,7 +6,7 @@ import {sizes, space} from '~/common/theme';
 import {useStableActions} from '~/common/useLatestCallback';
 import {useScreenSize} from '~/common/useScreenSize';
 import {KeyboardRoom} from '~/components/basics/KeyboardRoom';
-import {Panel} from '~/components/basics/Layout';
+import {Column, Panel} from '~/components/basics/Layout';
 import {Page} from '~/components/basics/Page';
 import {Caption} from '~/components/basics/Text';
 import {ChordLane, useLaneHeight} from '~/components/lane/ChordLane';
@@ -22,6 +23,10 @@ import {HeaderActions} from './HeaderActions';
 const SOUND_CONTROLS_FROM = 800;
 // On a phone held sideways, a sheet needs the room more than the lane does.
 const SHORTEST_SHEET = 300;
+// With less room than this for the staff, it scrolls together with the lane.
+const SHORTEST_STAFF = 270;
+const BAR_HEIGHT = 92;
+const SCROLLING = {gap: space.gap};
 
 export function Editor() {
   const {t} = useTranslation();
@@ -49,6 +54,7 @@ function ProjectEditor({project}) {
   const {top} = useSafeAreaInsets();
   const hasSoundControls = width >= SOUND_CONTROLS_FROM * textScale;
   const laneBottom = top + sizes.header + useLaneHeight(project) + space.gap;
+  const isCramped = height - laneBottom - BAR_HEIGHT * textScale < SHORTEST_STAFF;
   const clearTop = Math.min(laneBottom, height - SHORTEST_SHEET);
 
   return (
@@ -63,15 +69,17 @@ function ProjectEditor({project}) {
         />
       }>
       <Parts>
-        <ChordLane
-          {...{project, timeline, symbolStyle, spotlight, ...marks, ...tileActions}}
-          onMove={actions.move}
-          onAdd={actions.addChord}
-        />
-        {chords.some(chord => chord.warning) && <Caption>{t('editor.warningLegend')}</Caption>}
-        <StaffPanel>
-          <Staff {...{timeline, symbolStyle, ...marks}} />
-        </StaffPanel>
+        <Music {...(isCramped && {as: ScrollView, contentContainerStyle: SCROLLING})}>
+          <ChordLane
+            {...{project, timeline, symbolStyle, spotlight, ...marks, ...tileActions}}
+            onMove={actions.move}
+            onAdd={actions.addChord}
+          />
+          {chords.some(chord => chord.warning) && <Caption>{t('editor.warningLegend')}</Caption>}
+          <StaffPanel $isCramped={isCramped}>
+            <Staff {...{timeline, symbolStyle, ...marks}} />
+          </StaffPanel>
+        </Music>
         <EditorBar {...{project, editor, hasSoundControls}} />
       </Parts>
       {sheet && <EditorSheets {...{project, editor, clearTop, hasSoundControls}} />}
@@ -83,7 +91,11 @@ const Parts = styled(KeyboardRoom)`
   gap: ${space.gap}px;
 `;
 
-const StaffPanel = styled(Panel)`
+const Music = styled(Column)`
   flex: 1;
+`;
+
+const StaffPanel = styled(Panel)`
+  ${props => (props.$isCramped ? `height: ${SHORTEST_STAFF}px;` : 'flex: 1;')}
   padding: ${space.tight}px;
 `;

@@ -3,7 +3,7 @@ import {useTranslation} from '~/common/i18n';
 import {keyName} from '~/common/keyName';
 import {colors, radii, space} from '~/common/theme';
 import {useAnnouncement} from '~/common/useAnnouncement';
-import {Fill, Row} from '~/components/basics/Layout';
+import {Fill, Row, WrappingRow} from '~/components/basics/Layout';
 import {Strong, Symbols, Title} from '~/components/basics/Text';
 import {Staff} from '~/components/staff/Staff';
 import {Transport} from '~/components/Transport';
@@ -21,11 +21,13 @@ export function Candidate({generator, width}) {
       <Row>
         <Fill>
           <Title aria-live="polite">{position}</Title>
-          <KeyLine>{keyName(t, set.inputs)}</KeyLine>
+          <Remarks>
+            <KeyLine>{keyName(t, set.inputs)}</KeyLine>
+            {isStale && <Stale role="status">{t('generator.stale')}</Stale>}
+          </Remarks>
         </Fill>
         <Transport playback={playback} />
       </Row>
-      {isStale ? <Stale role="status">{t('generator.stale')}</Stale> : null}
       <Score candidate={candidate} />
       <CandidateTiles
         chords={candidate.chords}
@@ -42,13 +44,19 @@ const Frame = styled.View`
   gap: ${space.gap}px;
 `;
 
+const Remarks = styled(WrappingRow)`
+  row-gap: 2px;
+  min-height: 24px;
+`;
+
 const KeyLine = styled(Symbols)`
   color: ${colors.textMuted};
 `;
 
 const Stale = styled(Strong)`
   overflow: hidden;
-  padding: 6px ${space.gap}px;
+  flex-shrink: 1;
+  padding: 3px ${space.gap}px;
   border-radius: ${radii.menu}px;
   background-color: ${colors.banner};
   color: ${colors.ink};

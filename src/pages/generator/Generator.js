@@ -23,19 +23,20 @@ const SHORTEST_RESULT = 620;
 export function Generator() {
   const {t} = useTranslation();
   const generator = useGenerator();
-  const {isWide, width} = useScreenSize();
+  const {isWide, width, textScale} = useScreenSize();
   const scroll = useRef(null);
+  const resultTop = useRef(0);
 
   const generate = () => {
     generator.generate();
     // Where the result lies below the inputs, it is brought into sight.
-    scroll.current?.scrollToEnd();
+    scroll.current?.scrollTo({y: resultTop.current});
   };
   const inputs = (
     <Inputs
       inputs={generator.inputs}
       onChange={generator.changeInputs}
-      inTwoColumns={!isWide && width >= TWO_COLUMNS_FROM}
+      inTwoColumns={!isWide && width >= TWO_COLUMNS_FROM * textScale}
     />
   );
   const result = <Result generator={generator} />;
@@ -66,7 +67,11 @@ export function Generator() {
             automaticallyAdjustKeyboardInsets
             contentContainerStyle={{flexGrow: 1, gap: space.phoneGutter}}>
             {inputs}
-            <Fill style={{minHeight: SHORTEST_RESULT}}>{result}</Fill>
+            <Fill
+              style={{minHeight: SHORTEST_RESULT * textScale}}
+              onLayout={({nativeEvent}) => (resultTop.current = nativeEvent.layout.y)}>
+              {result}
+            </Fill>
           </ScrollView>
         )}
       </KeyboardRoom>{' '}

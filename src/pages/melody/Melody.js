@@ -104,7 +104,7 @@ const OptionsSheet = memo(function OptionsSheet(options) {
     <>
       <Button look="soft" icon={faSliders} label={title} onPress={() => setOpen(true)} />
       {isOpen && (
-        <Sheet title={title} height={480} onClose={() => setOpen(false)}>
+        <Sheet title={title} height={520} onClose={() => setOpen(false)}>
           <MelodyOptions {...options} />
         </Sheet>
       )}

@@ -11,6 +11,9 @@ export function createContext(sampleRate) {
   return new AudioContext({sampleRate});
 }
 
+// Nothing to do on a device; see the web twin.
+export function findSpeakers() {}
+
 export function setEndedHandler(source, handler) {
   source.onEnded = handler;
 }

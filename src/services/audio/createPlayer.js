@@ -1,3 +1,4 @@
+import {findSpeakers} from './context';
 import {createOutput} from './output';
 import {createSampleBank} from './sampleBank';
 import {startVoice} from './sampler';
@@ -29,8 +30,11 @@ export function createPlayer() {
     usedSinceCheck = false;
   }
 
-  // Loads every sound. One that fails here is tried again, and reported, by `prepare`.
-  const preload = () => Promise.allSettled([CLICK, ...SOUNDS].map(bank.load));
+  // Does what would slow the first sound. What fails here is tried again, and reported, by `prepare`.
+  async function preload() {
+    await Promise.allSettled([CLICK, ...SOUNDS].map(bank.load));
+    await Promise.allSettled([findSpeakers()]);
+  }
 
   // Wakes the output and waits for the sound's samples. Call it from a tap, before `play`.
   async function prepare(sound) {

@@ -1,0 +1,2 @@
+// The spinner in public/index.html.
+export const hideSplash = () => document.getElementById('starting')?.remove();
