@@ -1,4 +1,4 @@
-import {centreOf, touchDown} from '../../tests/e2e/touch';
+import {touchDown} from '../../tests/e2e/touch';
 import {percentile} from '../support/measure.mjs';
 
 // How long the finger rests on the glass, and the pause before it comes down.
@@ -60,16 +60,31 @@ function watch(selector) {
   });
 }
 
-async function settledCentre(locator) {
-  await locator.scrollIntoViewIfNeeded();
-  await locator.hover({trial: true});
-  return centreOf(locator);
+// Playwright's search by role would fill the page's heap, and the taps would pay to collect it.
+export const named = name => `[aria-label="${name}"]`;
+
+// Runs in the page. The middle of the first match that a finger can reach, once it has come to rest.
+async function settledCentre(selector) {
+  for (let last, tries = 0; tries < 200; tries++) {
+    await new Promise(resolve => setTimeout(resolve, 50));
+    const points = [...document.querySelectorAll(selector)].map(element => {
+      const {x, y, width, height} = element.getBoundingClientRect();
+      const point = {x: x + width / 2, y: y + height / 2};
+      return element.contains(document.elementFromPoint(point.x, point.y)) && point;
+    });
+    const point = points.find(Boolean);
+    if (point && point.x === last?.x && point.y === last?.y) return point;
+    last = point;
+  }
+  throw new Error(`Nothing to tap: ${selector}`);
 }
+
+export const locate = (page, selector) => page.evaluate(settledCentre, selector);
 
 const summary = times =>
   [0.5, 0.95, 1].map(share => percentile(times, share).toFixed(0).padStart(5)).join(' /');
 
-// Collects times by name. A target is a locator or a point.
+// Collects times by name. A target is a selector or a point.
 export function stopwatch(page, title) {
   const times = new Map();
   const add = (name, result, answer = result) =>
@@ -86,7 +101,7 @@ export function stopwatch(page, title) {
 
   async function tap(name, target, selector) {
     // The search for the target is over before the clock starts, so it is not timed.
-    const point = target.tap ? await settledCentre(target) : target;
+    const point = typeof target === 'string' ? await locate(page, target) : target;
     const touch = async () => {
       const finger = await touchDown(page, point);
       await new Promise(resolve => setTimeout(resolve, REST_MS));
@@ -101,6 +116,7 @@ export function stopwatch(page, title) {
       const showsProgress = all.some(({result, answer}) => answer < result);
       const progress = showsProgress ? `   progress ${summary(all.map(time => time.answer))}` : '';
       console.log(`  ${name.padEnd(18)}${summary(all.map(time => time.result))}${progress}`);
+      if (process.env.EVERY_TAP) console.log(all.map(time => Math.round(time.result)).join(' '));
     }
   }
 

@@ -1,6 +1,7 @@
 import {getLocales} from 'expo-localization';
 import {createInstance} from 'i18next';
 import {useSyncExternalStore} from 'react';
+import {createMemory} from '~/music/memory';
 import * as audio from './strings/audio';
 import * as basics from './strings/basics';
 import * as editor from './strings/editor';
@@ -49,14 +50,11 @@ i18n.init({
   interpolation: {escapeValue: false},
 });
 
-// Every tap looks up dozens of strings, so those that take no values are remembered.
+// A tap looks up dozens of strings, nearly all of them met before.
 function translatorFor(language) {
-  const known = new Map();
-  function t(key, values) {
-    if (values) return i18n.t(key, values);
-    if (!known.has(key)) known.set(key, i18n.t(key));
-    return known.get(key);
-  }
+  const recall = createMemory(400);
+  const t = (key, values) =>
+    recall(values ? key + JSON.stringify(values) : key, () => i18n.t(key, values));
   return {t, language};
 }
 

@@ -11,9 +11,9 @@ const Label = ({label: {text, x, y}, size, ...style}) => (
   </Text>
 );
 
-// Paints one drawn system (see drawSystem): two paths and its text.
+// Paints one drawn system (see drawSystem): three paths and its text.
 export const System = memo(function System({drawing, scale, left, top}) {
-  const {lines, ink, symbols, barNumber} = drawing;
+  const {lines, opening, ink, symbols, barNumber} = drawing;
   const width = Math.ceil(drawing.width * scale);
   const height = drawing.height * scale;
   const unitsPerPixel = UNITS_PER_SPACE / scale;
@@ -23,6 +23,7 @@ export const System = memo(function System({drawing, scale, left, top}) {
     <Place style={{left, top}}>
       <Svg width={width} height={height} viewBox={viewBox}>
         <Path d={lines} fill={colors.textMuted} />
+        <Path d={opening} fill={colors.ink} />
         <Path d={ink} fill={colors.ink} />
         {symbols.map((symbol, index) => (
           <Label

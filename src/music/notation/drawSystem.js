@@ -14,6 +14,7 @@ import {OPENING, SPACING, VERTICAL} from './metrics.js';
 import {justify} from './spacing.js';
 
 const recallSystem = createMemory(24);
+const recallOpening = createMemory(8);
 // A tie that crosses to another system stops this far before the barline.
 const TIE_INSET = 0.4;
 
@@ -53,7 +54,7 @@ function draw(score, {tops, height}, {firstBar, bars, width, isLast}) {
   const right = width - (hasEnding ? FINAL_BARLINE_WIDTH : 0);
   const places = justify(bars, openingWidth(score.fifths, firstBar === 0), right);
 
-  let ink = drawOpening(score, tops, firstBar === 0);
+  let ink = '';
   for (const place of places) ink += drawBarline(tops, place.right);
   if (hasEnding) ink += drawEnding(tops, right);
   tops.forEach((top, staff) => {
@@ -68,6 +69,9 @@ function draw(score, {tops, height}, {firstBar, bars, width, isLast}) {
     width,
     height,
     lines: drawStaffLines(tops, width),
+    opening: recallOpening(`${score.fifths} ${tops} ${firstBar === 0}`, () =>
+      drawOpening(score, tops, firstBar === 0),
+    ),
     ink,
     symbols: bars.flatMap(({symbols}, bar) =>
       symbols.map(({beat, text}) => ({text, x: places[bar].xs.get(beat), y: baseline})),
@@ -78,8 +82,9 @@ function draw(score, {tops, height}, {firstBar, bars, width, isLast}) {
 }
 
 // One system of a page (see layOutPage), ready to paint:
-//   {width, height, lines, ink: path data, symbols: [{text, x, y}], barNumber: {text, x, y} | null,
-//    edges: [{beat, x}]}
+//   {width, height, lines, opening, ink: path data, symbols: [{text, x, y}],
+//    barNumber: {text, x, y} | null, edges: [{beat, x}]}
+// The clefs and key signature can be half of the path data and seldom change, so they stand apart.
 // A system that has not changed is the same object as before, so painting can skip it.
 export function drawSystem({score, frame, systems}, index) {
   const system = systems[index];
