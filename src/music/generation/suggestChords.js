@@ -18,7 +18,6 @@ const HOLDING = 0.005;
 const UNUSUAL_FORM = {inMode: 0.04, outside: 0.002};
 const UNKNOWN_CHORD = 1e-7;
 const OPENING_TONIC = 4;
-const MISSED_STRONG_NOTE = 1e-9;
 
 // The chords of the vocabulary that a chord can be heard as: itself, or else the same harmony in
 // another form, as Cadd9 and Csus4 are heard as C.
@@ -103,31 +102,35 @@ function spanAt({chords}, index) {
   return chords[index] ?? {startBeat: last ? endBeat(last) : 0, durationBeats: BEATS_PER_BAR};
 }
 
+// Brings the best chord on each root forward, until there are enough ideas.
+function spreadOverRoots(choices) {
+  const [ideas, rest] = [[], []];
+  for (const choice of choices) {
+    const isIdea = ideas.length < IDEAS && !ideas.some(idea => idea.root === choice.root);
+    (isIdea ? ideas : rest).push(choice);
+  }
+  return [...ideas, ...rest];
+}
+
 // Orders `choices`, any {root, quality}, for the slot `index`; chords.length means appending.
-// The first five stand on different roots, and leave out the chord that is there now.
+// Chords that hold the melody's strong-beat notes come before those that do not, and each of the two
+// groups is led by different roots. The chord that is there now comes last.
 export function rankChoices(project, index, choices) {
   const weigh = weigherAt(project, index);
   const slot = hearSlot(project.melody ?? [], spanAt(project, index), project);
   const ranked = choices
     .map(choice => {
       const {readings, form, mask} = hearChord(project, choice);
-      let weight = readings.length > 0 ? form * bestOver(readings, weigh) : UNKNOWN_CHORD;
-      if (slot.tones.length > 0) {
-        weight *=
-          Math.exp(melodyFit(slot, mask)) * (holdsStrongNotes(slot, mask) ? 1 : MISSED_STRONG_NOTE);
-      }
-      return {choice, weight};
+      const weight = readings.length > 0 ? form * bestOver(readings, weigh) : UNKNOWN_CHORD;
+      return {choice, mask, weight: weight * Math.exp(melodyFit(slot, mask))};
     })
     .sort((a, b) => b.weight - a.weight);
 
   const current = project.chords[index];
-  const [ideas, rest] = [[], []];
-  for (const {choice} of ranked) {
-    const isIdea =
-      ideas.length < IDEAS &&
-      !ideas.some(idea => idea.root === choice.root) &&
-      !(choice.root === current?.root && choice.quality === current.quality);
-    (isIdea ? ideas : rest).push(choice);
+  const [holding, missing, inPlace] = [[], [], []];
+  for (const {choice, mask} of ranked) {
+    if (choice.root === current?.root && choice.quality === current.quality) inPlace.push(choice);
+    else (holdsStrongNotes(slot, mask) ? holding : missing).push(choice);
   }
-  return [...ideas, ...rest];
+  return [...spreadOverRoots(holding), ...spreadOverRoots(missing), ...inPlace];
 }
