@@ -220,6 +220,40 @@ describe('the dials', () => {
     );
     expect(dark).toBeGreaterThan(Math.max(0.1, 3 * bright));
   });
+
+  const bestOfFour = (mode, tension, brightness) =>
+    setsOf({mode, bars: 4, tension, brightness}, 5).map(([first]) =>
+      numerals(first.slice(1, 3)).replace(/maj7|7|9/g, ''),
+    );
+
+  test.each([
+    ['ionian', 0, 'ii V', 'IV V'],
+    ['ionian', 50, 'V/IV IV', 'V/V V'],
+    ['ionian', 70, 'V/IV iv', 'II IV'],
+    ['ionian', 90, 'subV/IV iv', 'subV/V V'],
+    ['dorian', 50, 'V/v v', 'V/IV IV'],
+    ['phrygian', 0, '♭II iv', '♭VI iv'],
+    ['lydian', 0, 'iii V', 'II V'],
+    ['aeolian', 30, 'iv v', '♭VI v'],
+    ['harmonicMinor', 50, 'V/iv iv', 'V/V V'],
+  ])('#1 of four bars in %s at Tension %i goes from %s to %s', (mode, tension, dark, bright) => {
+    const [low, high] = [0, 100].map(end => bestOfFour(mode, tension, end));
+    expect(low).toContain(dark);
+    expect(high).toContain(bright);
+    expect(low.filter(middle => high.includes(middle))).toEqual([]);
+  });
+
+  test("Brightness changes #1 of four bars, unless the band's colour has only one way in", () => {
+    const unmoved = MODE_NAMES.flatMap(mode =>
+      [0, 30, 50, 70, 90]
+        .filter(tension => {
+          const [dark, bright] = [0, 100].map(end => bestOfFour(mode, tension, end));
+          return String(dark) === String(bright);
+        })
+        .map(tension => `${mode} ${tension}`),
+    );
+    expect(unmoved).toEqual(['phrygian 50', 'lydian 90']);
+  });
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import {pitchClass} from '../theory/pitch.js';
 import {chordRole} from '../theory/roles.js';
 import {isCadenceChord} from './cadences.js';
-import {triadOf, vocabularyOf} from './vocabulary.js';
+import {CHROMATIC_SEMITONE, triadOf, vocabularyOf} from './vocabulary.js';
 
 const FUNCTION_FLOW = {
   T: {T: 0.55, S: 1, D: 0.6},
@@ -60,7 +60,6 @@ const IDIOMS = {
 };
 
 const FIFTH_DOWN = 5;
-const CHROMATIC_SEMITONE = 7;
 const CROSS_RELATION = 0.2;
 const UNRESOLVED_SEVENTH = 0.5;
 const DOUBLING_BACK = 0.12;

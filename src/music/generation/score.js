@@ -6,6 +6,8 @@ import {cadenceStrength} from './cadences.js';
 const MISSING_SIGNATURE = 0.88;
 const NEWEST_COLOUR_PART = 0.3;
 const OLDER_COLOURS_PART = 0.12;
+// The part of its flow that a walk loses if every chord opposes a Brightness of 0 or 100.
+const WRONG_LIGHT = 0.55;
 // Smoothness is a half when each voice moves this many semitones at each change.
 const HALFWAY_MOTION = 5;
 
@@ -23,6 +25,14 @@ function closeness(count, wanted) {
   if (count === 0) return 0;
   const miss = Math.max(0, Math.abs(count - Math.max(1, wanted)) - 0.5);
   return 1 / (1 + miss / Math.max(2, wanted));
+}
+
+// A move is measured against the others from its chord, so a forced one, such as a dominant's
+// resolution, fits at any Brightness. This weighs the chords themselves, between the two tonics.
+function lightFit({lean, lights}, walk) {
+  let light = 0;
+  for (let slot = 1; slot < walk.length - 1; slot++) light += lights[walk[slot].index];
+  return 1 - (WRONG_LIGHT * (Math.abs(lean) - (lean * light) / (walk.length - 2))) / 2;
 }
 
 // The fit to the walk's weights: move by move, and in how much of each colour there is.
@@ -58,11 +68,11 @@ function varietyOf(walk) {
   const seen = new Set();
   let stalls = 0;
   for (let slot = 0; slot < slots; slot++) {
-    const {skeleton} = walk[slot];
-    seen.add(skeleton);
+    const {harmony} = walk[slot];
+    seen.add(harmony);
     if (slot > 0 && walk[slot] === walk[slot - 1]) stalls += 2;
-    else if (slot > 2 && skeleton === walk[slot - 2].skeleton) {
-      stalls += walk[slot - 1].skeleton === walk[slot - 3].skeleton ? 1.5 : 0.4;
+    else if (slot > 2 && harmony === walk[slot - 2].harmony) {
+      stalls += walk[slot - 1].harmony === walk[slot - 3].harmony ? 1.5 : 0.4;
     }
   }
   const wanted = Math.min(slots - 1, 4 + Math.floor(slots / 8));
@@ -71,7 +81,7 @@ function varietyOf(walk) {
 
 // The parts of the score that need no voicing.
 export const rateWalk = (chain, walk) => ({
-  flow: flowOf(chain, walk),
+  flow: flowOf(chain, walk) * lightFit(chain, walk),
   cadence: cadenceStrength(walk[walk.length - 3], walk[walk.length - 2]),
   variety: varietyOf(walk),
 });

@@ -34,7 +34,12 @@ const LOANS = [
   {semitones: 10, qualities: ['min', 'm7'], weight: 0.15, shade: -1, onlyIn: 'min'},
 ];
 
-const TRIAD_SHADE = {maj: 1, min: -1, dim: -0.5, aug: 0};
+export const TRIAD_SHADE = {maj: 1, min: -1, dim: -0.5, aug: 0};
+
+// The steps on the line of fifths from a note to its sharp.
+export const CHROMATIC_SEMITONE = 7;
+
+const TONIC_AS_DOMINANT = -1;
 
 // The triad under a chord. A suspended chord has none.
 export function triadOf(quality) {
@@ -103,6 +108,7 @@ function listChords(mode) {
     for (const quality of family.qualities) {
       const role = chordRole(mode, {semitones, quality}, next);
       const triad = triadOf(quality);
+      const skeleton = semitones * 4 + Object.keys(TRIAD_SHADE).indexOf(triad);
       chords.push({
         index: chords.length,
         family,
@@ -111,7 +117,8 @@ function listChords(mode) {
         quality,
         target,
         triad,
-        skeleton: semitones * 4 + Object.keys(TRIAD_SHADE).indexOf(triad),
+        skeleton,
+        harmony: semitones === 0 && target !== undefined ? TONIC_AS_DOMINANT : skeleton,
         tag: role.tag,
         function: role.function,
         hasSeventh: QUALITIES[quality].hasSeventh,
@@ -132,6 +139,7 @@ const vocabularies = {};
 //   colour              diatonic, secondaryDominant, borrowed or tritoneSub
 //   target              the root that must come next, for a chord that points at one
 //   skeleton            a number that chords share if they differ only by a seventh or ninth
+//   harmony             the skeleton, except that V7/IV is not heard as one more I
 //   fifths              its tones on the line of fifths
 // A chord with two readings, such as II and V/V, is listed once for each.
 export const vocabularyOf = mode => (vocabularies[mode] ??= listChords(mode));

@@ -1,4 +1,5 @@
 import {coloursAt} from './colours.js';
+import {lightsOf} from './light.js';
 import {movesFrom} from './moves.js';
 import {vocabularyOf} from './vocabulary.js';
 
@@ -89,5 +90,6 @@ export function buildChain({mode, brightness, tension}) {
     }
     [chance[from.index], fit[from.index], exits[from.index]] = [chances, fits, open];
   }
-  return {vocabulary, chords, newest, shares, taste, rate, chance, fit, exits};
+  const [lean, lights] = [leanOf(brightness), lightsOf(mode)];
+  return {vocabulary, chords, newest, shares, lean, lights, taste, rate, chance, fit, exits};
 }
