@@ -21,6 +21,13 @@ const onPlatform = platform => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // As the app is built.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {caller: {name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true}},
+    ],
+  },
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {'\\.flac$': '<rootDir>/tests/support/assetId.js', ...shared.moduleNameMapper},
   setupFiles: ['<rootDir>/tests/support/nativeModules.js'],

@@ -1,21 +1,10 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 import {generateCandidates} from '~/music/generation/generateCandidates';
 import {DEFAULT_INPUTS} from '~/music/inputs';
-import {BAR_RANGE, DIAL_RANGE, TEMPO_RANGE, VOICINGS} from '~/music/limits';
 import {newSeed} from '~/services/ids';
-import {oneOf, parseRecord, within} from '~/services/storage/checks';
-import {HEADING_CHECKS} from '~/services/storage/projectRecord';
+import {parseRecord} from '~/services/storage/checks';
+import {FIELD_CHECKS} from '~/services/storage/projectRecord';
 import {changeSettings, selectSettings} from './settings';
-
-const INPUT_CHECKS = {
-  ...HEADING_CHECKS,
-  bars: within(BAR_RANGE),
-  chordsPerBar: oneOf([1, 2]),
-  voicing: oneOf(VOICINGS),
-  brightness: within(DIAL_RANGE),
-  tension: within(DIAL_RANGE),
-  tempo: within(TEMPO_RANGE),
-};
 
 const hashOf = inputs =>
   Object.keys(DEFAULT_INPUTS)
@@ -33,7 +22,7 @@ const slice = createSlice({
     restoreInputs({chosen}, {payload}) {
       const given = parseRecord(payload);
       for (const name of Object.keys(DEFAULT_INPUTS)) {
-        if (INPUT_CHECKS[name](given[name])) chosen[name] ??= given[name];
+        if (FIELD_CHECKS[name](given[name])) chosen[name] ??= given[name];
       }
     },
     generated: (state, {payload}) => ({...state, set: payload}),

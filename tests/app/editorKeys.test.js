@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {act, fireEvent, renderRouter, screen} from 'expo-router/testing-library';
+import {act, renderRouter, screen} from 'expo-router/testing-library';
 import {Platform} from 'react-native';
-import {MenuProvider} from 'react-native-popup-menu';
 import {player} from '~/services/audio/player';
 import {makeProject, storedLibrary} from '../fixtures/projects';
 import {keyboard} from '../support/keyEventModule';
-import {press} from './wholeApp';
+import {openMenu, press, wait} from './wholeApp';
 
 jest.mock('~/services/audio/player', () => ({
   player: require('../support/recordingPlayer').createRecordingPlayer(),
@@ -14,7 +13,6 @@ jest.mock('~/services/audio/player', () => ({
 const COMMAND = Platform.OS === 'ios' ? {metaKey: true} : {ctrlKey: true};
 
 const type = (name, held) => act(async () => keyboard.press(name, held));
-const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 const tileCount = () => screen.queryAllByTestId('chord-tile').length;
 const isPlaying = () => screen.queryByRole('button', {name: 'Stop'}) !== null;
 
@@ -64,11 +62,7 @@ test('Space is silent under a sheet, and plays again when it closes', async () =
 });
 
 test("Escape closes a chord's menu, and the Editor still hears Space", async () => {
-  // The provider shows no menu until it has been measured.
-  const [menuLayer] = screen.UNSAFE_getByType(MenuProvider).children;
-  fireEvent(menuLayer, 'layout', {nativeEvent: {layout: {x: 0, y: 0, width: 750, height: 1334}}});
-  await press('Options for C');
-  await wait(100);
+  await openMenu('Options for C');
   expect(screen.getByText('Duplicate')).toBeOnTheScreen();
   await type('escape');
   await wait(1000);

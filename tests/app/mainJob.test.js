@@ -1,14 +1,11 @@
-import {fireEvent, renderRouter, screen, within} from 'expo-router/testing-library';
-import {press} from './wholeApp';
+import {fireEvent, renderRouter, screen} from 'expo-router/testing-library';
+import {press, tileSymbols} from './wholeApp';
 
 // Jest lays nothing out, and the Generator waits for its width.
 function layOut() {
   const nativeEvent = {layout: {x: 0, y: 0, width: 700, height: 600}};
   fireEvent(screen.getByText('Eight ideas, best first'), 'layout', {nativeEvent});
 }
-
-const tileSymbols = () =>
-  screen.getAllByTestId('chord-tile').map(tile => within(tile).getAllByText(/./)[0].props.children);
 
 test('a generated progression is kept, and opens in the Editor with the same chords', async () => {
   renderRouter('./app');

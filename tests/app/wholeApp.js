@@ -1,5 +1,7 @@
 // What a test that renders the whole app needs. Importing this file sets it up.
-import {act, fireEvent, screen} from 'expo-router/testing-library';
+import {act, fireEvent, screen, within} from 'expo-router/testing-library';
+import {View} from 'react-native';
+import {MenuProvider} from 'react-native-popup-menu';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -14,7 +16,26 @@ beforeAll(() => {
   globalThis.Buffer = Buffer;
 });
 
+export const tileSymbols = () =>
+  screen.getAllByTestId('chord-tile').map(tile => within(tile).getAllByText(/./)[0].props.children);
+
+export const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
+
 export const press = async name => {
   const button = await screen.findByRole('button', {name});
   await act(async () => fireEvent.press(button));
+  // A slow action starts a frame after its tap.
+  await wait(50);
 };
+
+// Jest measures nothing, and the library places a menu by three measurements.
+export async function openMenu(name) {
+  const layOut = (view, width, height) =>
+    fireEvent(view, 'layout', {nativeEvent: {layout: {x: 0, y: 0, width, height}}});
+  const provider = screen.UNSAFE_getByType(MenuProvider);
+  layOut(provider.children[0], 750, 1334);
+  View.prototype.measure.mockImplementation(tell => tell(0, 0, 44, 44, 100, 100));
+  await press(name);
+  layOut(provider.find(view => view.props.layouts).children[0], 220, 232);
+  await wait(50);
+}

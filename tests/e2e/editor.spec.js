@@ -221,8 +221,27 @@ test('a crash saves the work and leads back to the Library', async ({page}) => {
   await expectTiles(page, 'Am F G');
 });
 
+test('the chord in the Palette stays in sight while the music plays on', async ({page}) => {
+  const chords = plainChords(16).map(chord => ({...chord, durationBeats: 2}));
+  await openSong(page, {chords, tempo: 240});
+  await button(page, 'Play').tap();
+  await tiles(page)
+    .first()
+    .tap({position: {x: 20, y: 20}});
+  await expect(button(page, 'Stop')).toBeVisible();
+  await expect(button(page, 'Play')).toBeVisible({timeout: 30000});
+  expect(await page.getByTestId('chord-lane').evaluate(lane => lane.scrollLeft)).toBe(0);
+});
+
 test('a link to a missing project leads to the Library', async ({page}) => {
-  await page.goto('/editor?id=gone');
-  await expect(page.getByText('No projects yet')).toBeVisible();
-  await expect(page).toHaveURL('/');
+  for (const link of [
+    '/editor?id=gone',
+    '/editor?id=a&id=b',
+    '/melody?id=gone',
+    '/export?id=gone',
+  ]) {
+    await page.goto(link);
+    await expect(page.getByText('No projects yet')).toBeVisible();
+    await expect(page).toHaveURL('/');
+  }
 });

@@ -1,14 +1,8 @@
 import {writeFile} from 'node:fs/promises';
 import {writeMidi} from 'midi-file';
+import {button} from './chordPages';
 import {expect, test} from './fixtures';
-import {
-  button,
-  drawBeats,
-  importFile,
-  openBlankMelody,
-  pickForImport,
-  shownNotes,
-} from './melodyRoll';
+import {drawBeats, importFile, openBlankMelody, pickForImport, shownNotes} from './melodyRoll';
 
 const TICKS = 480;
 

@@ -3,6 +3,7 @@ import {readFileSync} from 'node:fs';
 import {SWEEP_DEGREES} from '../../src/components/dial/geometry';
 import {button} from './chordPages';
 import {expect} from './fixtures';
+import {expectSound} from './listening';
 import {centreOf, touchDown} from './touch';
 
 const RING_RADIUS = 41;
@@ -55,37 +56,12 @@ export async function exportAs(page, format) {
   return {name: download.suggestedFilename(), bytes: readFileSync(await download.path())};
 }
 
-// An init script: `output.level()` is the peak of what the browser plays now, and `output.starts`
-// holds each note's start on the audio clock.
-export function meterOutput() {
-  const output = (window.output = {starts: [], level: () => 0});
-  const {start} = AudioBufferSourceNode.prototype;
-  AudioBufferSourceNode.prototype.start = function (time, ...rest) {
-    output.starts.push(time);
-    start.call(this, time, ...rest);
-  };
-  window.AudioContext = class extends AudioContext {
-    constructor(options) {
-      super(options);
-      const meter = this.createAnalyser();
-      meter.connect(this.destination);
-      Object.defineProperty(this, 'destination', {value: meter});
-      output.level = () => {
-        const wave = new Float32Array(meter.fftSize);
-        meter.getFloatTimeDomainData(wave);
-        return Math.max(...wave.map(Math.abs));
-      };
-    }
-  };
-}
-
-export const noteStarts = page => page.evaluate(() => window.output.starts);
+export const noteStarts = page => page.evaluate(() => window.heard.starts);
 
 // `act` must start new notes, and they must reach the output.
 export async function expectToSound(page, act) {
   const before = (await noteStarts(page)).length;
   await act();
   await expect.poll(async () => (await noteStarts(page)).length).toBeGreaterThan(before);
-  const level = () => page.evaluate(() => window.output.level());
-  await expect.poll(level, {intervals: [50]}).toBeGreaterThan(0.01);
+  await expectSound(page);
 }

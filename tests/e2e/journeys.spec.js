@@ -7,11 +7,11 @@ import {
   dial,
   expectToSound,
   exportAs,
-  meterOutput,
   noteStarts,
   staffChords,
   turnDial,
 } from './journeySteps';
+import {listenIn} from './listening';
 
 const SCREENS = [
   {width: 1180, height: 820},
@@ -170,7 +170,7 @@ for (const viewport of SCREENS) {
   test.describe(`at ${viewport.width}x${viewport.height}`, () => {
     test.use({viewport});
     test.beforeEach(async ({page}) => {
-      await page.addInitScript(meterOutput);
+      await page.addInitScript(listenIn);
       await page.goto('/');
     });
 

@@ -4,8 +4,6 @@ import {drag} from './touch';
 const BEAT_WIDTH = 80;
 const ROW_HEIGHT = 44;
 
-export {button};
-
 export async function openBlankMelody(page) {
   await page.goto('/');
   await button(page, 'New Harmonization').first().click();

@@ -2,40 +2,8 @@ import {button} from './chordPages';
 import {readdirSync} from 'node:fs';
 import {SOUNDS} from '../../src/services/audio/sounds';
 import {expect, test} from './fixtures';
+import {expectSound, level, listenIn} from './listening';
 import {seedStorage} from './seedStorage';
-
-// Wraps the browser's real output: `heard.level()` is its peak now, `heard.starts` holds each
-// source's start time, and `heard.isBroken` makes it refuse.
-function listenIn() {
-  const heard = (window.heard = {starts: [], contexts: 0, isBroken: false, level: () => 0});
-  const refuseIfBroken = () => {
-    if (heard.isBroken) throw new DOMException('No audio device', 'NotSupportedError');
-  };
-  window.AudioContext = class extends AudioContext {
-    constructor(options) {
-      refuseIfBroken();
-      super(options);
-      heard.contexts++;
-      const meter = this.createAnalyser();
-      meter.connect(this.destination);
-      Object.defineProperty(this, 'destination', {value: meter});
-      heard.level = () => {
-        const wave = new Float32Array(meter.fftSize);
-        meter.getFloatTimeDomainData(wave);
-        return Math.max(...wave.map(Math.abs));
-      };
-    }
-    createBufferSource() {
-      refuseIfBroken();
-      const source = super.createBufferSource();
-      source.start = time => {
-        heard.starts.push(time);
-        AudioBufferSourceNode.prototype.start.call(source, time);
-      };
-      return source;
-    }
-  };
-}
 
 const SAMPLE_COUNT = readdirSync('src/assets/samples').filter(file =>
   file.endsWith('.flac'),
@@ -46,8 +14,6 @@ const samplesFetched = page =>
     () =>
       performance.getEntriesByType('resource').filter(({name}) => name.endsWith('.flac')).length,
   );
-const level = page => page.evaluate(() => window.heard.level());
-const expectSound = page => expect.poll(() => level(page), {intervals: [50]}).toBeGreaterThan(0.01);
 const expectSilence = page => expect.poll(() => level(page)).toBe(0);
 const setBroken = (page, isBroken) => page.evaluate(is => (window.heard.isBroken = is), isBroken);
 
@@ -70,7 +36,8 @@ for (const sound of SOUNDS) {
     await openEditor(page, {sound});
     await expect.poll(() => samplesFetched(page)).toBe(SAMPLE_COUNT);
     await context.setOffline(true);
-    expect(await page.evaluate(() => window.heard.contexts)).toBe(0);
+    const isOpen = () => window.heard.contexts.some(({state}) => state !== 'closed');
+    await expect.poll(() => page.evaluate(isOpen)).toBe(false);
     await page.getByTestId('chord-tile').first().tap();
     await expectSound(page);
     await expectSilence(page);

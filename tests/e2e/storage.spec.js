@@ -1,6 +1,7 @@
 import {INDEX_KEY, projectKeys} from '../../src/services/storage/keys';
+import {button} from './chordPages';
 import {expect, test} from './fixtures';
-import {button, openBlankMelody, tapCell} from './melodyRoll';
+import {openBlankMelody, tapCell} from './melodyRoll';
 import {seedStorage, storedProjects} from './seedStorage';
 
 const NOTE = {pitch: 72, startBeat: 0, durationBeats: 1};

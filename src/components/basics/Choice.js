@@ -1,9 +1,12 @@
 import {memo} from 'react';
 import styled from 'styled-components/native';
 import {colors, fonts, radii, sizes} from '~/common/theme';
+import {useScreenSize} from '~/common/useScreenSize';
 import {Field} from './Field';
 import {Caption, Strong} from './Text';
 import {Touchable} from './Touchable';
+
+const LARGEST_IN_COLUMNS = 1.25;
 
 const LOOKS = {
   plain: {
@@ -19,7 +22,9 @@ const LOOKS = {
 // One of several. An option is {value, text, note?, label?}; `label` is what a screen reader says.
 // `columns` lays the options out in even columns; `symbols` uses the font that has ♭ and ♯.
 // `quiet` is for a choice that only qualifies the one beside it.
-export function Choice({label, hideLabel, options, value, onChange, style, ...look}) {
+export function Choice({label, hideLabel, options, value, onChange, columns, style, ...look}) {
+  // Large words need the width that they ask for.
+  const isEven = useScreenSize().textScale <= LARGEST_IN_COLUMNS || look.symbols;
   return (
     <Field label={hideLabel ? null : label} style={style}>
       <Options role="radiogroup" aria-label={label}>
@@ -29,6 +34,7 @@ export function Choice({label, hideLabel, options, value, onChange, style, ...lo
             {...option}
             isChosen={option.value === value}
             {...look}
+            columns={isEven ? columns : undefined}
             onChange={onChange}
           />
         ))}

@@ -22,7 +22,7 @@ export function Page({title, onBack, actions, children}) {
     <Frame role="main" style={padding}>
       <Header>
         {onBack && <Back icon={faChevronLeft} label={t('basics.back')} onPress={onBack} />}
-        <PageTitle role="heading" numberOfLines={1}>
+        <PageTitle role="heading" maxFontSizeMultiplier={1.4} numberOfLines={1}>
           {title}
         </PageTitle>
         {actions}

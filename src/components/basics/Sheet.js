@@ -20,12 +20,12 @@ export function Sheet({height, maxWidth = 640, clearTop = 0, ...content}) {
   const {title, onClose} = content;
   const [crash, setCrash] = useState(null);
   if (crash) throw crash;
+  const guarded = (
+    <Relay onCrash={setCrash}>
+      <Content {...content} />
+    </Relay>
+  );
   useLayoutEffect(() => {
-    const guarded = (
-      <Relay onCrash={setCrash}>
-        <Content {...content} />
-      </Relay>
-    );
     show({id, title, height, maxWidth, clearTop, onClose, content: guarded});
     return () => show(shown => (shown?.id === id ? null : shown));
   });

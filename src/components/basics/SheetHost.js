@@ -33,8 +33,10 @@ export function SheetHost({children}) {
   const screen = useScreenSize();
   const {top, bottom} = useSafeAreaInsets();
 
+  // About half of a sheet's height is text.
+  const growth = (1 + screen.textScale) / 2;
   const height = sheet
-    ? Math.min(sheet.height * screen.textScale + bottom, screen.height - sheet.clearTop)
+    ? Math.min(sheet.height * growth + bottom, screen.height - sheet.clearTop)
     : RESTING_HEIGHT;
   const snapPoints = useSharedValue([height]);
   useLayoutEffect(() => snapPoints.set([height]), [height, snapPoints]);
@@ -98,7 +100,12 @@ function Focused({sheet: {title, onClose, content}}) {
 
 // The stock background and handle announce themselves as sliders, in English.
 const Paper = ({style}) => <White style={style} />;
-const Handle = () => <Grip />;
+// A browser moves a touch to the nearest thing that takes focus, which would be the sheet's body.
+const Handle = () => (
+  <View tabIndex={-1}>
+    <Grip />
+  </View>
+);
 
 const Lane = styled.View`
   flex: 1;

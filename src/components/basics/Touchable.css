@@ -5,7 +5,8 @@
   -webkit-user-select: none;
 }
 
-[data-touchable]:active {
+[data-touchable]:active,
+[data-held] {
   opacity: 0.5;
 }
 

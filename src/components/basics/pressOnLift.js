@@ -1,17 +1,26 @@
 const SETTLING_MS = 150;
 
 let lastScroll = -Infinity;
-let isPlainTap = false;
+// The control under a finger that has not moved.
+let held = null;
 
-function begin({touches, timeStamp}) {
+// Not every browser shows `:active` under a finger.
+function hold(control) {
+  held?.removeAttribute('data-held');
+  held = control;
+  held?.setAttribute('data-held', '');
+}
+
+function begin({target, touches, timeStamp}) {
   const mayStopFling = timeStamp - lastScroll < SETTLING_MS;
-  const endsTyping = document.activeElement.tagName === 'INPUT';
-  isPlainTap = touches.length === 1 && !mayStopFling && !endsTyping;
+  hold(touches.length === 1 && !mayStopFling ? target.closest('[data-touchable]') : null);
 }
 
 function lift(event) {
-  const control = event.target.closest('[data-touchable]');
-  if (!control || !isPlainTap || !event.cancelable) return;
+  const control = held;
+  hold(null);
+  const endsTyping = document.activeElement.tagName === 'INPUT';
+  if (!control || endsTyping || !event.cancelable) return;
   event.preventDefault();
   control.click();
 }
@@ -22,6 +31,7 @@ export function pressOnLift() {
   const watching = {capture: true, passive: true};
   window.addEventListener('scroll', event => (lastScroll = event.timeStamp), watching);
   window.addEventListener('touchstart', begin, watching);
-  window.addEventListener('touchmove', () => (isPlainTap = false), watching);
+  window.addEventListener('touchmove', () => hold(null), watching);
+  window.addEventListener('touchcancel', () => hold(null), watching);
   window.addEventListener('touchend', lift);
 }

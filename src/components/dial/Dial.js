@@ -90,6 +90,7 @@ const Knob = styled.View`
   width: ${DIAL_SIZE}px;
   height: ${DIAL_SIZE}px;
   border-radius: ${DIAL_SIZE}px;
+  outline-offset: -8px;
 `;
 
 const Name = styled(Strong)`

@@ -41,7 +41,7 @@ export function Palette({project, index, symbolStyle, clearTop, onHear, onCommit
     <Sheet
       title={current ? t('editor.chordNumber', {number: index + 1}) : t('editor.newChord')}
       detail={picked && chordSymbol(describeChord(project, picked, next).spelling, symbolStyle)}
-      height={900}
+      height={800}
       maxWidth={PALETTE_WIDTH}
       clearTop={clearTop}
       onClose={onClose}

@@ -14,7 +14,7 @@ export function usePaletteLayout() {
   const {width, gutter, isPhone, textScale} = useScreenSize();
   return useMemo(() => {
     const scale = Math.min(textScale, LARGEST_TEXT);
-    const nameWidth = isPhone || textScale > LARGEST_TEXT ? 0 : NAME_WIDTH * scale;
+    const nameWidth = isPhone ? 0 : NAME_WIDTH * textScale;
     // The margin leaves room for a desktop browser's scrollbar.
     const room = Math.min(width, PALETTE_WIDTH) - 2 * gutter - nameWidth - space.phoneGutter;
     const columns = Math.floor((room + CHIP_GAP) / (NARROWEST_CHIP * scale + CHIP_GAP)) || 1;

@@ -35,7 +35,13 @@ async function openSheet() {
   return {storage, store};
 }
 
-const confirm = () => act(async () => fireEvent.press(screen.getByTestId('export-confirm')));
+// The export starts a frame after the tap.
+const nextFrames = () => act(() => jest.advanceTimersByTimeAsync(50));
+
+async function confirm() {
+  fireEvent.press(screen.getByTestId('export-confirm'));
+  await nextFrames();
+}
 
 beforeEach(() => {
   memoryFiles.shared = [];
@@ -75,9 +81,9 @@ test("a blank file name gives way to the project's", async () => {
 
 test('closing while the share sheet is open goes back only once', async () => {
   await openSheet();
-  await act(async () => {
-    fireEvent.press(screen.getByTestId('export-confirm'));
-    fireEvent.press(screen.getByLabelText('Close'));
-  });
+  fireEvent.press(screen.getByTestId('export-confirm'));
+  fireEvent.press(screen.getByLabelText('Close'));
+  await nextFrames();
+  expect(memoryFiles.shared).toHaveLength(1);
   expect(screen).toHavePathname('/editor');
 });

@@ -3,6 +3,7 @@ import {useTranslation} from '~/common/i18n';
 import {keyName} from '~/common/keyName';
 import {colors, radii, space} from '~/common/theme';
 import {useAnnouncement} from '~/common/useAnnouncement';
+import {useScreenSize} from '~/common/useScreenSize';
 import {Fill, Row, WrappingRow} from '~/components/basics/Layout';
 import {Strong, Symbols, Title} from '~/components/basics/Text';
 import {Staff} from '~/components/staff/Staff';
@@ -16,6 +17,8 @@ export function Candidate({generator, width}) {
   const {soundingIndex} = playback;
   const position = t('generator.position', {rank: set.cursor + 1, total: set.candidates.length});
   useAnnouncement(isStale ? t('generator.stale') : position);
+  const {isPhone} = useScreenSize();
+  const stale = isStale && <Stale role="status">{t('generator.stale')}</Stale>;
   return (
     <Frame>
       <Row>
@@ -23,11 +26,12 @@ export function Candidate({generator, width}) {
           <Title aria-live="polite">{position}</Title>
           <Remarks>
             <KeyLine>{keyName(t, set.inputs)}</KeyLine>
-            {isStale && <Stale role="status">{t('generator.stale')}</Stale>}
+            {!isPhone && stale}
           </Remarks>
         </Fill>
         <Transport playback={playback} />
       </Row>
+      {isPhone && stale}
       <Score candidate={candidate} />
       <CandidateTiles
         chords={candidate.chords}

@@ -41,7 +41,7 @@ export function Melody() {
 
 function MelodyPage({tune, edit}) {
   const {t} = useTranslation();
-  const {isWide} = useScreenSize();
+  const {isWide, textScale} = useScreenSize();
   const {roll, keyChoice, options, actions, importing, playback, harmonize} = useMelody(tune, edit);
   const isEmpty = tune.melody.length === 0;
 
@@ -71,10 +71,10 @@ function MelodyPage({tune, edit}) {
           </Side>
         ) : (
           <WrappingRow>
-            <KeyAndOptions>
+            <Grown style={{flexBasis: 320 * textScale}}>
               <WideKeyChoice {...keyChoice} />
               <OptionsSheet {...options} />
-            </KeyAndOptions>
+            </Grown>
             {finish}
           </WrappingRow>
         )}
@@ -124,12 +124,9 @@ const Side = styled(Column)`
 
 const Controls = styled.ScrollView.attrs({contentContainerStyle: {gap: space.phoneGutter}})``;
 
-const Grown = styled(Row)`
+const Grown = styled(WrappingRow)`
   flex-grow: 1;
-`;
-
-const KeyAndOptions = styled(Grown)`
-  flex-basis: 320px;
+  flex-shrink: 1;
 `;
 
 const WideKeyChoice = styled(KeyChoice)`

@@ -59,7 +59,7 @@ export const HEADING_CHECKS = {
   updatedAt: isDate,
 };
 
-const isProject = shaped({
+export const FIELD_CHECKS = {
   ...HEADING_CHECKS,
   createdAt: isDate,
   tempo: within(TEMPO_RANGE),
@@ -68,6 +68,10 @@ const isProject = shaped({
   tension: within(DIAL_RANGE),
   chordsPerBar: oneOf([1, 2]),
   bars: within(BAR_RANGE),
+};
+
+const isProject = shaped({
+  ...FIELD_CHECKS,
   chords: listOf(isChord, {max: MAX_CHORDS}),
   melody: listOf(isNote, {max: MELODY_BEATS / SIXTEENTH}),
 });

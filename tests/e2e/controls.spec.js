@@ -1,0 +1,93 @@
+import {plainChords} from '../fixtures/projects';
+import {button, expectTiles, openSong, radio, tiles} from './chordPages';
+import {expect, test} from './fixtures';
+import {centreOf, drag, touchDown} from './touch';
+
+const sheet = page => page.getByRole('dialog');
+
+async function expectSheetUp(page) {
+  await expect(button(page, 'Replace')).toBeInViewport({ratio: 1});
+  await button(page, 'Replace').hover({trial: true});
+}
+
+test('a tap acts once, and a held control looks pressed', async ({page}) => {
+  await openSong(page, {tempo: 100});
+  const faster = button(page, 'Increase Tempo');
+  await faster.tap();
+  const finger = await touchDown(page, await centreOf(faster));
+  await expect(faster).toHaveCSS('opacity', '0.5');
+  await finger.lift();
+  await expect(faster).toHaveCSS('opacity', '1');
+  await expect(page.getByRole('textbox', {name: 'Tempo'})).toHaveValue('102');
+});
+
+test('a finger that scrolls or slides off presses nothing', async ({page}) => {
+  await openSong(page, {chords: plainChords(24)});
+  const tile = await centreOf(tiles(page).nth(5));
+  await drag(page, tile, {x: tile.x - 300, y: tile.y});
+  const clear = await centreOf(button(page, 'Clear'));
+  await drag(page, clear, {x: clear.x, y: clear.y + 300});
+  await expect
+    .poll(() => page.getByTestId('chord-lane').evaluate(lane => lane.scrollLeft))
+    .toBeGreaterThan(0);
+  await expect(button(page, 'Undo')).toBeDisabled();
+  await expect(sheet(page)).toBeHidden();
+});
+
+test('a tile dragged by mouse moves, and opens no Palette', async ({page}) => {
+  await openSong(page);
+  const [from, to] = await Promise.all([0, 1].map(index => centreOf(tiles(page).nth(index))));
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.waitForTimeout(500);
+  await page.mouse.move(to.x, to.y, {steps: 10});
+  await page.mouse.up();
+  await expectTiles(page, 'Am C F G');
+  await expect(sheet(page)).toBeHidden();
+  await tiles(page).first().click();
+  await expect(sheet(page)).toBeVisible();
+});
+
+test('a sheet opens again after a swipe, a tap beside it, and a tap above it', async ({page}) => {
+  await openSong(page);
+  const swipeDown = async () => {
+    const {x, y, width} = await sheet(page).boundingBox();
+    await drag(page, {x: x + width / 2, y: y - 8}, {x: x + width / 2, y: 800});
+  };
+  const tapAt = (x, y) => () => page.touchscreen.tap(x, y);
+  for (const close of [swipeDown, tapAt(20, 500), swipeDown, tapAt(590, 30)]) {
+    await tiles(page).first().tap();
+    await expectSheetUp(page);
+    await close();
+    await expect(sheet(page)).toBeHidden();
+  }
+});
+
+test('the keyboard works a sheet, and gets its place back', async ({page}) => {
+  await openSong(page);
+  await button(page, /^Key:/).press('Enter');
+  await expect(sheet(page)).toBeFocused();
+  await radio(page, 'D').press('Enter');
+  await radio(page, 'Dorian').press('Space');
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Key: D Dorian')).toBeFocused();
+});
+
+test('opening a page paints progress first, and takes it away', async ({page}) => {
+  await page.goto('/');
+  await button(page, 'New Progression').waitFor();
+  await page.evaluate(() => {
+    window.shown = [];
+    requestAnimationFrame(function look() {
+      const roles = ['progressbar', 'slider'].filter(role =>
+        document.querySelector(`[role=${role}]`),
+      );
+      window.shown.push(roles.join());
+      requestAnimationFrame(look);
+    });
+  });
+  await button(page, 'New Progression').tap();
+  await expect(button(page, 'Generate')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  expect(await page.evaluate(() => window.shown)).toContain('progressbar');
+});
