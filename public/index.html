@@ -16,6 +16,7 @@
       }
       #root {
         display: flex;
+        overflow: clip;
       }
       /* The splash screen, which the app removes. */
       #starting {

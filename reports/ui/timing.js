@@ -14,7 +14,8 @@ export async function slowDown(page) {
 }
 
 // Runs in the page. Times from the finger lifting to the paint of the first frame in which
-// `selector` has changed, gone, or come into sight, and likewise for a progress bar before it.
+// `selector` has changed, gone, or come into sight, and likewise for a first answer before it: a progress
+// bar, or the dimming under a sheet that has yet to slide in.
 function watch(selector) {
   const look = () => [...document.querySelectorAll(selector)];
   const isInSight = element => {
@@ -22,6 +23,7 @@ function watch(selector) {
     return right > 0 && top < innerHeight && left < innerWidth;
   };
   const before = look().filter(isInSight).length;
+  const hiddenBefore = look().length - before;
   let hasChanged = false;
   const observer = new MutationObserver(records => {
     hasChanged ||= look().some(element => records.some(({target}) => element.contains(target)));
@@ -40,7 +42,8 @@ function watch(selector) {
     function onFrame(start) {
       const count = look().filter(isInSight).length;
       const isDone = count !== before || (hasChanged && count > 0);
-      const isBusy = document.querySelector('[role=progressbar]') !== null;
+      const isBusy =
+        look().length > hiddenBefore + before || document.querySelector('[role=progressbar]');
       const afterPaint = new MessageChannel();
       afterPaint.port1.onmessage = () => {
         const elapsed = performance.now() - start;
@@ -114,7 +117,9 @@ export function stopwatch(page, title) {
     console.log(`\n${title}: median / 95th percentile / slowest, in ms`);
     for (const [name, all] of times) {
       const showsProgress = all.some(({result, answer}) => answer < result);
-      const progress = showsProgress ? `   progress ${summary(all.map(time => time.answer))}` : '';
+      const progress = showsProgress
+        ? `   first answer ${summary(all.map(time => time.answer))}`
+        : '';
       console.log(`  ${name.padEnd(18)}${summary(all.map(time => time.result))}${progress}`);
       if (process.env.EVERY_TAP) console.log(all.map(time => Math.round(time.result)).join(' '));
     }

@@ -6,8 +6,9 @@ import {centreOf, drag, touchDown} from './touch';
 const sheet = page => page.getByRole('dialog');
 
 async function expectSheetUp(page) {
-  await expect(button(page, 'Replace')).toBeInViewport({ratio: 1});
-  await button(page, 'Replace').hover({trial: true});
+  const lane = await page.getByTestId('chord-lane').boundingBox();
+  const gap = async () => (await sheet(page).boundingBox()).y - lane.y - lane.height;
+  await expect.poll(gap).toBe(32);
 }
 
 test('a tap acts once, and a held control looks pressed', async ({page}) => {
