@@ -22,44 +22,50 @@ function watch(selector) {
     const {top, left, right} = element.getBoundingClientRect();
     return right > 0 && top < innerHeight && left < innerWidth;
   };
-  const before = look().filter(isInSight).length;
-  const hiddenBefore = look().length - before;
+  const before = {all: look().length, inSight: look().filter(isInSight).length};
   let hasChanged = false;
   const observer = new MutationObserver(records => {
-    hasChanged ||= look().some(element => records.some(({target}) => element.contains(target)));
+    const changes = records.filter(record => record.attributeName !== 'data-held');
+    hasChanged ||= look().some(element => changes.some(({target}) => element.contains(target)));
   });
 
-  window.tapTimes = new Promise(resolve => {
-    let progress;
+  // Gives what the next frame shows, and when it was painted.
+  async function nextFrame() {
+    // Whichever of a timer and a message runs first after the frame gives the time.
+    const afterPaint = new MessageChannel();
+    const painted = new Promise(resolve => {
+      afterPaint.port1.onmessage = () => resolve(performance.now());
+      requestAnimationFrame(() => setTimeout(afterPaint.port1.onmessage));
+    });
     // A new observer is told of a size after the frame's animations, and before its paint.
-    const inNextFrame = start => {
-      const sizes = new ResizeObserver(() => {
-        sizes.disconnect();
-        onFrame(start);
-      });
-      sizes.observe(document.body);
+    const sizes = await new Promise(resolve => {
+      new ResizeObserver((_, self) => resolve(self)).observe(document.body);
+    });
+    sizes.disconnect();
+    afterPaint.port2.postMessage(null);
+    const all = look();
+    const inSight = all.filter(isInSight).length;
+    return {
+      isDone: inSight !== before.inSight || (hasChanged && inSight > 0),
+      hasAnswered: all.length > before.all || document.querySelector('[role=progressbar]'),
+      paintedAt: await painted,
     };
-    function onFrame(start) {
-      const count = look().filter(isInSight).length;
-      const isDone = count !== before || (hasChanged && count > 0);
-      const isBusy =
-        look().length > hiddenBefore + before || document.querySelector('[role=progressbar]');
-      const afterPaint = new MessageChannel();
-      afterPaint.port1.onmessage = () => {
-        const elapsed = performance.now() - start;
-        if (isBusy) progress ??= elapsed;
-        if (!isDone) return inNextFrame(start);
-        observer.disconnect();
-        resolve({result: elapsed, answer: progress ?? elapsed});
-      };
-      afterPaint.port2.postMessage(null);
+  }
+
+  async function follow({timeStamp}) {
+    const everything = {subtree: true, childList: true, attributes: true, characterData: true};
+    observer.observe(document.body, everything);
+    for (let answer; ;) {
+      const {isDone, hasAnswered, paintedAt} = await nextFrame();
+      if (isDone || hasAnswered) answer ??= paintedAt - timeStamp;
+      if (!isDone) continue;
+      observer.disconnect();
+      return {result: paintedAt - timeStamp, answer};
     }
-    const onLift = ({timeStamp}) => {
-      const everything = {subtree: true, childList: true, attributes: true, characterData: true};
-      observer.observe(document.body, everything);
-      inNextFrame(timeStamp);
-    };
-    addEventListener('pointerup', onLift, {capture: true, once: true});
+  }
+
+  window.tapTimes = new Promise(resolve => {
+    addEventListener('pointerup', event => resolve(follow(event)), {capture: true, once: true});
   });
 }
 

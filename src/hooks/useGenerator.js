@@ -19,6 +19,9 @@ import {useAudition} from './useAudition';
 import {useInputsInAddress} from './useInputsInAddress';
 import {usePlayback} from './usePlayback';
 
+// A longer candidate takes long enough to draw that progress is shown.
+const QUICK_CHORDS = 8;
+
 export function useGenerator() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -36,6 +39,7 @@ export function useGenerator() {
   const timeline = useMemo(() => (shown ? buildTimeline(shown) : null), [shown]);
   const audition = useAudition();
 
+  const showNext = () => dispatch(showNextCandidate());
   const openInEditor = withProgress(fields => {
     const name = t('generator.projectName');
     const id = dispatch(createProject({...fields, name, kind: 'progression'}));
@@ -53,7 +57,7 @@ export function useGenerator() {
     ...useStableActions({
       changeInputs: changes => dispatch(changeInputs(changes)),
       generate: withProgress(() => dispatch(generate())),
-      regenerate: () => dispatch(showNextCandidate()),
+      regenerate: candidate?.chords.length > QUICK_CHORDS ? withProgress(showNext) : showNext,
       hearChord: index => audition(candidate.chords[index].voicedNotes),
       keep: () => openInEditor(shown),
       buildByHand: () => openInEditor(inputs),

@@ -2,6 +2,7 @@ import {router} from 'expo-router';
 import {useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useTranslation} from '~/common/i18n';
+import {withProgress} from '~/common/progress';
 import {showToast} from '~/common/toast';
 import {readMusicFileInSteps} from '~/formats/readMusicFile';
 import {MAX_FILE_BYTES} from '~/formats/refusal';
@@ -65,7 +66,7 @@ export function useImport(onImported) {
     const showProgress = fraction => setStage({fileName: name, progress: fraction});
     const source = await readInSlices(await read(), job, showProgress);
     if (source?.parts.length > 1) setStage({fileName: name, file: source});
-    else if (source) takePart(name, source, 0);
+    else if (source) withProgress(takePart)(name, source, 0);
   }
 
   function cancel() {
@@ -85,6 +86,6 @@ export function useImport(onImported) {
     }
   }
 
-  const choosePart = index => takePart(fileName, file, index);
+  const choosePart = withProgress(index => takePart(fileName, file, index));
   return {start, fileName, progress, parts: file?.parts, choosePart, cancel};
 }

@@ -2,6 +2,7 @@ import {useIsFocused} from 'expo-router';
 import {useEffect, useMemo, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useTranslation} from '~/common/i18n';
+import {withProgress} from '~/common/progress';
 import {showToast} from '~/common/toast';
 import {deleteProject, duplicateProject, loadLibrary, selectLibraryStatus} from '~/redux/library';
 import {selectRows} from '~/redux/libraryState';
@@ -38,20 +39,21 @@ export function useLibrary() {
   }, [failure]);
 
   const actions = useMemo(() => {
-    function attempt(thunk, failureKey) {
+    const attempt = withProgress((thunk, failureKey) => {
       setStage({});
       dispatch(thunk).catch(() =>
         setStage({failure: {text: t(failureKey), detail: t('library.nothingChanged')}}),
       );
-    }
+    });
+    const ask = withProgress(setStage);
     return {
       ...START,
       open({id, kind, chordCount}) {
         const isBareTune = kind === 'harmonization' && chordCount === 0;
         openPage(isBareTune ? '/melody' : '/editor', id);
       },
-      askToRename: row => setStage({renaming: row}),
-      askToDelete: row => setStage({deleting: row}),
+      askToRename: row => ask({renaming: row}),
+      askToDelete: row => ask({deleting: row}),
       cancel: () => setStage({}),
       rename: (row, name) => attempt(renameProject(row.id, name), 'library.renameFailed'),
       duplicate: row => attempt(duplicateProject(row.id), 'library.duplicateFailed'),

@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import styled from 'styled-components/native';
 import {useTranslation} from '~/common/i18n';
 import {keyName} from '~/common/keyName';
@@ -17,6 +18,8 @@ export function Candidate({generator, width}) {
   const {soundingIndex} = playback;
   const position = t('generator.position', {rank: set.cursor + 1, total: set.candidates.length});
   useAnnouncement(isStale ? t('generator.stale') : position);
+  // A new candidate's tiles show first, and its staff a moment later.
+  const engraved = useDeferredValue(timeline);
   const {isPhone} = useScreenSize();
   const stale = isStale && <Stale role="status">{t('generator.stale')}</Stale>;
   return (
@@ -38,7 +41,7 @@ export function Candidate({generator, width}) {
         {...{timeline, symbolStyle, soundingIndex, width}}
         onPress={hearChord}
       />
-      <Staff {...{timeline, symbolStyle, soundingIndex}} />
+      <Staff timeline={engraved} {...{symbolStyle, soundingIndex}} />
     </Frame>
   );
 }

@@ -61,7 +61,7 @@ export function CandidateTiles({chords, timeline, symbolStyle, soundingIndex, wi
         data={rows}
         renderItem={renderRow}
         getItemLayout={(_, index) => ({index, length: rowHeight, offset: index * rowHeight})}
-        initialNumToRender={4}
+        initialNumToRender={Math.ceil(MOST_ROWS)}
         windowSize={2}
         showsVerticalScrollIndicator={false}
       />
