@@ -1,7 +1,8 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {touchDown} from '../../tests/e2e/touch';
 import {percentile} from '../support/measure.mjs';
 
-// How long the finger rests on the glass, and the pause before it comes down.
+// How long the finger rests on the glass, and the pause after it lifts.
 const REST_MS = Number(process.env.REST_MS ?? 60);
 const PAUSE_MS = 250;
 
@@ -14,53 +15,39 @@ export async function slowDown(page) {
 }
 
 // Runs in the page. Times from the finger lifting to the paint of the first frame in which
-// `selector` has changed, gone, or come into sight, and likewise for a first answer before it: a progress
-// bar, or the dimming under a sheet that has yet to slide in.
+// `selector` has changed, gone, or come into sight, and likewise for a first answer before it: a
+// progress bar, or a sheet whose content is still to come.
 function watch(selector) {
-  const look = () => [...document.querySelectorAll(selector)];
-  const isInSight = element => {
-    const {top, left, right} = element.getBoundingClientRect();
-    return right > 0 && top < innerHeight && left < innerWidth;
-  };
-  const before = {all: look().length, inSight: look().filter(isInSight).length};
-  let hasChanged = false;
-  const observer = new MutationObserver(records => {
-    const changes = records.filter(record => record.attributeName !== 'data-held');
-    hasChanged ||= look().some(element => changes.some(({target}) => element.contains(target)));
-  });
+  const inSight = query =>
+    [...document.querySelectorAll(query)].filter(element => {
+      const {top, left, right} = element.getBoundingClientRect();
+      return right > 0 && top < innerHeight && left < innerWidth;
+    });
+  const countAnswers = () => inSight('[role=progressbar], [role=dialog]').length;
+  const before = {results: inSight(selector).length, answers: countAnswers()};
+  const changes = [];
+  const observer = new MutationObserver(records => changes.push(...records));
+  const hasChanged = element =>
+    changes.some(change => change.attributeName !== 'data-held' && element.contains(change.target));
 
-  // Gives what the next frame shows, and when it was painted.
-  async function nextFrame() {
-    // Whichever of a timer and a message runs first after the frame gives the time.
-    const afterPaint = new MessageChannel();
-    const painted = new Promise(resolve => {
-      afterPaint.port1.onmessage = () => resolve(performance.now());
-      requestAnimationFrame(() => setTimeout(afterPaint.port1.onmessage));
+  // A task of this priority is the first to run after the frame, so it sees what was painted.
+  const nextPaint = () =>
+    new Promise(resolve => {
+      requestAnimationFrame(() => window.scheduler.postTask(resolve, {priority: 'user-blocking'}));
     });
-    // A new observer is told of a size after the frame's animations, and before its paint.
-    const sizes = await new Promise(resolve => {
-      new ResizeObserver((_, self) => resolve(self)).observe(document.body);
-    });
-    sizes.disconnect();
-    afterPaint.port2.postMessage(null);
-    const all = look();
-    const inSight = all.filter(isInSight).length;
-    return {
-      isDone: inSight !== before.inSight || (hasChanged && inSight > 0),
-      hasAnswered: all.length > before.all || document.querySelector('[role=progressbar]'),
-      paintedAt: await painted,
-    };
-  }
 
   async function follow({timeStamp}) {
     const everything = {subtree: true, childList: true, attributes: true, characterData: true};
     observer.observe(document.body, everything);
-    for (let answer; ;) {
-      const {isDone, hasAnswered, paintedAt} = await nextFrame();
-      if (isDone || hasAnswered) answer ??= paintedAt - timeStamp;
+    for (let answer; ; ) {
+      await nextPaint();
+      const elapsed = performance.now() - timeStamp;
+      const results = inSight(selector);
+      const isDone = results.length !== before.results || results.some(hasChanged);
+      if (isDone || countAnswers() > before.answers) answer ??= elapsed;
       if (!isDone) continue;
       observer.disconnect();
-      return {result: paintedAt - timeStamp, answer};
+      return {result: elapsed, answer};
     }
   }
 
@@ -101,9 +88,10 @@ export function stopwatch(page, title) {
 
   // `touch` puts a finger down, and gives it.
   async function gesture(name, touch, selector) {
-    await page.waitForTimeout(PAUSE_MS);
     await page.evaluate(watch, selector);
     await (await touch()).lift();
+    // Asking any sooner would make the page answer the test in the middle of the tap.
+    await sleep(PAUSE_MS);
     const {result, answer} = await page.evaluate(() => window.tapTimes);
     add(name, result, answer);
   }
@@ -113,7 +101,7 @@ export function stopwatch(page, title) {
     const point = typeof target === 'string' ? await locate(page, target) : target;
     const touch = async () => {
       const finger = await touchDown(page, point);
-      await new Promise(resolve => setTimeout(resolve, REST_MS));
+      await sleep(REST_MS);
       return finger;
     };
     await gesture(name, touch, selector);

@@ -1,6 +1,8 @@
 const LONG_PRESS_MS = 500;
 const MOVE_STEPS = 10;
 
+const sessions = new WeakMap();
+
 export async function centreOf(locator) {
   const {x, y, width, height} = await locator.boundingBox();
   return {x: x + width / 2, y: y + height / 2};
@@ -8,7 +10,8 @@ export async function centreOf(locator) {
 
 // One finger, through real touch events. Points are {x, y} in the page.
 export async function touchDown(page, start) {
-  const session = await page.context().newCDPSession(page);
+  if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
+  const session = sessions.get(page);
   const send = (type, ...touchPoints) =>
     session.send('Input.dispatchTouchEvent', {type, touchPoints});
   let at = start;
@@ -25,10 +28,7 @@ export async function touchDown(page, start) {
       }
       at = end;
     },
-    async lift() {
-      await send('touchEnd');
-      await session.detach();
-    },
+    lift: () => send('touchEnd'),
   };
 }
 
