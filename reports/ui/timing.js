@@ -5,9 +5,7 @@ import {percentile} from '../support/measure.mjs';
 // How long the finger rests on the glass, and the pause after it lifts.
 const REST_MS = Number(process.env.REST_MS ?? 60);
 const PAUSE_MS = 250;
-
-export const rounds = (count = 20) =>
-  Array.from({length: Number(process.env.ROUNDS ?? count)}, (_, round) => round);
+const ROUNDS = Number(process.env.ROUNDS ?? 20);
 
 export async function slowDown(page) {
   const session = await page.context().newCDPSession(page);
@@ -39,7 +37,7 @@ function watch(selector) {
   async function follow({timeStamp}) {
     const everything = {subtree: true, childList: true, attributes: true, characterData: true};
     observer.observe(document.body, everything);
-    for (let answer; ; ) {
+    for (let answer; ;) {
       await nextPaint();
       const elapsed = performance.now() - timeStamp;
       const results = inSight(selector);
@@ -77,6 +75,16 @@ async function settledCentre(selector) {
 
 export const locate = (page, selector) => page.evaluate(settledCentre, selector);
 
+// Runs in a blank page at full speed. A shared machine's pace varies, and this shows by how much.
+function timeYardstick() {
+  const start = performance.now();
+  for (let pass = 0; pass < 10; pass++) {
+    document.body.innerHTML = '<div style="display: flex"><span>abc</span></div>'.repeat(200);
+    document.body.getBoundingClientRect();
+  }
+  return performance.now() - start;
+}
+
 const summary = times =>
   [0.5, 0.95, 1].map(share => percentile(times, share).toFixed(0).padStart(5)).join(' /');
 
@@ -107,6 +115,17 @@ export function stopwatch(page, title) {
     await gesture(name, touch, selector);
   }
 
+  // Plays `round(number)` again and again, and prints the times.
+  async function repeat(round) {
+    const blank = await page.context().browser().newPage();
+    for (let number = 0; number < ROUNDS; number++) {
+      add('(yardstick)', await blank.evaluate(timeYardstick));
+      await round(number);
+    }
+    await blank.close();
+    print();
+  }
+
   function print() {
     console.log(`\n${title}: median / 95th percentile / slowest, in ms`);
     for (const [name, all] of times) {
@@ -119,5 +138,5 @@ export function stopwatch(page, title) {
     }
   }
 
-  return {add, gesture, tap, print};
+  return {add, gesture, tap, repeat};
 }

@@ -1,4 +1,5 @@
 import {useSyncExternalStore} from 'react';
+import {afterPaint} from './afterPaint';
 
 const listeners = new Set();
 let running = 0;
@@ -20,11 +21,9 @@ export const useIsBusy = () => useSyncExternalStore(subscribe, () => running > 0
 export function withProgress(action) {
   return (...args) => {
     count(1);
-    requestAnimationFrame(() =>
-      setTimeout(() => {
-        requestAnimationFrame(() => count(-1));
-        action(...args);
-      }),
-    );
+    afterPaint(() => {
+      requestAnimationFrame(() => count(-1));
+      action(...args);
+    });
   };
 }

@@ -1,4 +1,5 @@
-import {StyleSheet, Text, TextInput} from 'react-native';
+import {StyleSheet, TextInput} from 'react-native';
+import {Span} from './Span';
 
 const USUAL_SIZE = 16;
 
@@ -16,5 +17,5 @@ function scaling(Plain) {
   };
 }
 
-export const ScalingText = scaling(Text);
+export const ScalingText = scaling(Span);
 export const ScalingInput = scaling(TextInput);

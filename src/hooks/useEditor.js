@@ -1,5 +1,5 @@
 import {router} from 'expo-router';
-import {useMemo, useState} from 'react';
+import {startTransition, useMemo, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useTranslation} from '~/common/i18n';
 import {withProgress} from '~/common/progress';
@@ -50,7 +50,8 @@ export function useEditor(project) {
   };
   const openAt = (name, index) => {
     setSheet({name, index});
-    setSpotlight({index});
+    // A new chord is chosen with the last one in sight. The sheet does not wait for that.
+    startTransition(() => setSpotlight({index: Math.min(index, chords.length - 1)}));
   };
   const ifRoom = action =>
     chords.length < MAX_CHORDS ? action() : showToast(t('editor.tooManyChords', {max: MAX_CHORDS}));

@@ -30,12 +30,12 @@ function spilledText() {
     element &&
     (getComputedStyle(element)[axis] === 'auto' || isInScroller(element.parentElement, axis));
   const screen = document.body.getBoundingClientRect();
-  const texts = [...document.querySelectorAll('[dir=auto]')].filter(
+  const texts = [...document.querySelectorAll('span, h1, h2')].filter(
     text => text.checkVisibility() && !text.closest('[data-testid=piano-roll]'),
   );
   const spills = text => {
     const box = text.getBoundingClientRect();
-    const control = text.closest('[data-touchable]')?.getBoundingClientRect();
+    const control = text.closest('button')?.getBoundingClientRect();
     return Object.entries({overflowX: ['left', 'right'], overflowY: ['top', 'bottom']}).some(
       ([axis, edges]) =>
         (control && isOutside(box, control, edges)) ||

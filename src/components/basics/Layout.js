@@ -1,6 +1,9 @@
 import styled from 'styled-components/native';
 import {colors, radii, space} from '~/common/theme';
 
+// Hides a view more cheaply than taking it down, which can then wait.
+export const OFF_SCREEN = {transform: [{translateX: -10000}]};
+
 export const Row = styled.View`
   flex-direction: row;
   align-items: center;

@@ -7,6 +7,7 @@ import {useKeyDown} from '~/common/useKeyDown';
 import {useScreenSize} from '~/common/useScreenSize';
 import {moveFocus} from './focus';
 import {Icon} from './Icon';
+import {OFF_SCREEN} from './Layout';
 import {Body} from './Text';
 import {Touchable} from './Touchable';
 
@@ -51,10 +52,14 @@ class Card extends Component {
   close = () => this.setState({isClosed: true});
 
   render() {
-    if (this.state.isClosed) return null;
+    const {isClosed} = this.state;
     return (
       <IsPlaced value>
-        <renderers.NotAnimatedContextMenu {...this.props} />
+        <renderers.NotAnimatedContextMenu
+          {...this.props}
+          aria-hidden={isClosed}
+          style={[this.props.style, isClosed && OFF_SCREEN]}
+        />
       </IsPlaced>
     );
   }

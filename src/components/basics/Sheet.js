@@ -1,14 +1,16 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {Component, use, useId, useLayoutEffect, useState} from 'react';
+import {Component, memo, use, useEffect, useId, useLayoutEffect, useState} from 'react';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import {afterPaint} from '~/common/afterPaint';
 import {useTranslation} from '~/common/i18n';
 import {colors, fontSizes, space} from '~/common/theme';
 import {useScreenSize} from '~/common/useScreenSize';
 import {IconButton} from './IconButton';
 import {Row, WrappingRow} from './Layout';
 import {ShowSheet} from './SheetHost';
+import {Slot, Slots} from './Slots';
 import {Heading, Symbols} from './Text';
 
 // A sheet over the page, shown while it is mounted. It is `height` high where that fits, and leaves
@@ -52,7 +54,9 @@ class Relay extends Component {
 function Content({title, detail, action, onClose, children}) {
   const {t} = useTranslation();
   const {gutter} = useScreenSize();
-  const {bottom} = useSafeAreaInsets();
+  // The sheet starts to slide at once. Its body is drawn on the way.
+  const [hasBody, setHasBody] = useState(false);
+  useEffect(() => afterPaint(() => setHasBody(true)), []);
   return (
     <>
       <Row style={{paddingHorizontal: gutter, paddingBottom: space.tight}}>
@@ -63,18 +67,30 @@ function Content({title, detail, action, onClose, children}) {
         <IconButton icon={faXmark} label={t('basics.close')} onPress={onClose} />
         {action}
       </Row>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          gap: space.phoneGutter,
-          paddingHorizontal: gutter,
-          paddingBottom: bottom + gutter,
-        }}>
-        {children}
-      </ScrollView>
+      {hasBody && (
+        <Slots body={children}>
+          <Scroller />
+        </Slots>
+      )}
     </>
   );
 }
+
+const Scroller = memo(function Scroller() {
+  const {gutter} = useScreenSize();
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        gap: space.phoneGutter,
+        paddingHorizontal: gutter,
+        paddingBottom: bottom + gutter,
+      }}>
+      <Slot name="body" />
+    </ScrollView>
+  );
+});
 
 const Titles = styled(WrappingRow)`
   flex: 1;

@@ -1,13 +1,14 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
+import {afterPaint} from '~/common/afterPaint';
 
-const TABBABLE = 'input, [tabindex="0"]';
+const TABBABLE = 'input, button:enabled, [tabindex="0"]';
 
-let pendingFocus;
+let cancelMove;
 
-// Focusing lays the page out, so it waits for the next frame, which does that anyway.
+// Focusing lays the page out, which costs least just after a frame has done so.
 export function moveFocus(element) {
-  cancelAnimationFrame(pendingFocus);
-  pendingFocus = requestAnimationFrame(() => element?.focus({preventScroll: true}));
+  cancelMove?.();
+  cancelMove = afterPaint(() => element?.focus({preventScroll: true}));
 }
 
 export const focusField = moveFocus;

@@ -13,7 +13,7 @@ function hold(control) {
 
 function begin({target, touches, timeStamp}) {
   const mayStopFling = timeStamp - lastScroll < SETTLING_MS;
-  hold(touches.length === 1 && !mayStopFling ? target.closest('[data-touchable]') : null);
+  hold(touches.length === 1 && !mayStopFling ? target.closest('button') : null);
 }
 
 function lift(event) {

@@ -1,25 +1,22 @@
-import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
-import {useLayoutEffect, useMemo, useState} from 'react';
-import {ScrollView, View} from 'react-native';
-import {GestureDetector} from 'react-native-gesture-handler';
+import {useMemo, useState} from 'react';
+import {View} from 'react-native';
 import styled from 'styled-components/native';
 import {useTranslation} from '~/common/i18n';
 import {colors, radii} from '~/common/theme';
+import {useChordInSight} from '~/common/useChordInSight';
 import {useLatestCallback} from '~/common/useLatestCallback';
 import {useScreenSize} from '~/common/useScreenSize';
-import {IconButton} from '../basics/IconButton';
-import {Fill} from '../basics/Layout';
+import {Slots} from '../basics/Slots';
 import {Body} from '../basics/Text';
 import {tileProps} from '../tile/tileProps';
 import {useTileScale} from '../tile/useTileScale';
+import {ADD_WIDTH, LaneFrame} from './LaneFrame';
 import {layOutLane, shiftDuringDrag, TILE_GAP, tileHeight} from './laneLayout';
 import {LaneTile} from './LaneTile';
 import {LiftedTile} from './LiftedTile';
 import {MelodyStrip, STRIP_HEIGHT} from './MelodyStrip';
 import {useLaneScroll} from './useLaneScroll';
 import {useTileDrag} from './useTileDrag';
-
-const ADD_WIDTH = 52;
 
 export const useLaneHeight = project =>
   tileHeight(useTileScale()) + (project.melody.length > 0 ? STRIP_HEIGHT + TILE_GAP : 0);
@@ -48,13 +45,11 @@ export function ChordLane(props) {
     onPress,
   });
 
-  const reveal = useLatestCallback(index => {
+  // A drag scrolls the lane itself, and a late event would set it back.
+  const onScroll = useLatestCallback(event => drag || scroller.onScroll(event));
+  useChordInSight({selectedIndex, soundingIndex, spotlight}, index => {
     if (layout.slots[index] && !drag) scroller.reveal(layout.slots[index], layout.width);
   });
-  // The chord being edited stays in sight while the loop plays on.
-  const followed = selectedIndex === undefined ? soundingIndex : null;
-  useLayoutEffect(() => reveal(followed), [reveal, followed]);
-  useLayoutEffect(() => reveal(spotlight?.index), [reveal, spotlight]);
 
   const drawn = drawnOf(layout.width);
   const faceOf = index => tileProps(chords[index], timeline.chords[index], symbolStyle);
@@ -78,65 +73,39 @@ export function ChordLane(props) {
     );
   });
 
+  const hint = chords.length === 0 && (
+    <EmptyHint $scale={scale}>
+      <Body maxFontSizeMultiplier={scale}>{t('editor.emptyLane')}</Body>
+    </EmptyHint>
+  );
+  const lifted = drag && (
+    <LiftedTile
+      {...faceOf(drag.from)}
+      scale={scale}
+      fingerX={fingerX}
+      grip={drag.grip}
+      width={layout.slots[drag.from].width}
+    />
+  );
+
   return (
-    <Frame style={{height}}>
-      <Fill ref={lockRef} onLayout={event => setLaneWidth(event.nativeEvent.layout.width)}>
-        <GestureDetector gesture={gesture} touchAction="pan-x">
-          <Fill collapsable={false}>
-            <ScrollView
-              ref={scrollRef}
-              testID="chord-lane"
-              horizontal
-              keyboardShouldPersistTaps="handled"
-              scrollEventThrottle={16}
-              onContentSizeChange={scroller.onContentSizeChange}
-              // A drag scrolls the lane itself, and a late event would set it back.
-              onScroll={drag ? undefined : scroller.onScroll}>
-              <View style={{width: layout.width}}>
-                {melody.length > 0 && <MelodyStrip {...{melody, layout, drawn}} />}
-                {tiles.filter(Boolean)}
-              </View>
-            </ScrollView>
-          </Fill>
-        </GestureDetector>
-        {chords.length === 0 && (
-          <EmptyHint $scale={scale}>
-            <Body maxFontSizeMultiplier={scale}>{t('editor.emptyLane')}</Body>
-          </EmptyHint>
-        )}
-        {drag && (
-          <LiftedTile
-            {...faceOf(drag.from)}
-            scale={scale}
-            fingerX={fingerX}
-            grip={drag.grip}
-            width={layout.slots[drag.from].width}
-          />
-        )}
-      </Fill>
-      <Add
-        icon={faPlus}
-        color={colors.primaryDeep}
-        label={t('editor.addChord')}
-        onPress={onAdd}
-        $scale={scale}
+    <Slots
+      tiles={
+        <View style={{width: layout.width}}>
+          {melody.length > 0 && <MelodyStrip {...{melody, layout, drawn}} />}
+          {tiles.filter(Boolean)}
+        </View>
+      }
+      cover={hint || lifted}>
+      <LaneFrame
+        {...{height, scale, gesture, lockRef, onAdd, onScroll}}
+        ref={scrollRef}
+        onWidth={setLaneWidth}
+        onContentSizeChange={scroller.onContentSizeChange}
       />
-    </Frame>
+    </Slots>
   );
 }
-
-const Frame = styled.View`
-  flex-direction: row;
-`;
-
-const Add = styled(IconButton)`
-  align-self: flex-end;
-  width: ${ADD_WIDTH - 4}px;
-  height: ${props => tileHeight(props.$scale)}px;
-  margin-left: 4px;
-  border-radius: ${radii.control}px;
-  background-color: ${colors.primarySoft};
-`;
 
 const EmptyHint = styled.View`
   position: absolute;

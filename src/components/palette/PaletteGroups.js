@@ -14,42 +14,50 @@ import {CHIP_GAP, usePaletteLayout} from './usePaletteLayout';
 
 const BEST_FITS = 5;
 // How many groups exist after each step.
-const GROWTH = [0, 2, 5, Infinity];
+const GROWTH = [2, 5, Infinity];
 
 const idOf = chord => `${chord.root} ${chord.quality}`;
 
-// The sheet starts to slide at once. Its groups follow in renders that give way to frames and taps.
-export function PaletteGroups(props) {
+// The groups arrive a few at a time, so the first are there to tap at once.
+export function PaletteGroups({project, index, symbolStyle, picked, bass, actions}) {
   const [step, setStep] = useState(0);
   useEffect(() => {
     if (step < GROWTH.length - 1) startTransition(() => setStep(step + 1));
   }, [step]);
-  return step > 0 && <Groups {...props} count={GROWTH[step]} />;
-}
 
-function Groups({project, index, symbolStyle, picked, bass, actions, count}) {
   const layout = usePaletteLayout();
   const groups = useMemo(() => paletteGroups(project), [project]);
   const bestFits = useMemo(() => {
     const listed = new Map(groups.flatMap(({chords}) => chords).map(chord => [idOf(chord), chord]));
     return rankChoices(project, index, [...listed.values()]).slice(0, BEST_FITS);
   }, [groups, index, project]);
-  const look = {layout, symbolStyle, pickedId: picked && idOf(picked)};
+  const pickedId = picked && idOf(picked);
 
   return [
     ...groups.map(({name, chords}) => (
-      <Group key={name} name={name} layout={layout}>
-        <Chords {...look} chords={chords} bestFits={bestFits} onPick={actions.pickListed} />
-      </Group>
+      <ListedGroup
+        key={name}
+        {...{name, chords, layout, symbolStyle, bestFits}}
+        pickedId={chords.map(idOf).find(id => id === pickedId)}
+        onPick={actions.pickListed}
+      />
     )),
     <Group key="any" name="any" layout={layout}>
-      <AnyChord {...look} project={project} index={index} onPick={actions.pickAny} />
+      <AnyChord {...{project, index, layout, symbolStyle, pickedId}} onPick={actions.pickAny} />
     </Group>,
     <Group key="bass" name="bass" layout={layout}>
       <Bass project={project} value={bass} onChange={actions.pickBass} />
     </Group>,
-  ].slice(0, count);
+  ].slice(0, GROWTH[step]);
 }
+
+const ListedGroup = memo(function ListedGroup({name, ...chords}) {
+  return (
+    <Group name={name} layout={chords.layout}>
+      <Chords {...chords} />
+    </Group>
+  );
+});
 
 function Group({name, layout: {nameWidth}, children}) {
   const {t} = useTranslation();

@@ -2,13 +2,14 @@ import {memo, useMemo} from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
 import {useTranslation} from '~/common/i18n';
+import {useChordInSight} from '~/common/useChordInSight';
 import {drawSystem} from '~/music/notation/drawSystem';
 import {extentOf, layOutPage, systemsBetween, systemTop} from '~/music/notation/layOutPage';
 import {measureScore} from '~/music/notation/measureScore';
 import {chordSymbol} from '~/music/theory/describe';
 import {Highlight} from './Highlight';
 import {System} from './System';
-import {SCROLL_STEP, useKeepInSight, useViewport} from './useViewport';
+import {SCROLL_STEP, useViewport} from './useViewport';
 
 // Below this, the staff is hidden or still being measured.
 const SMALLEST_SIDE = 24;
@@ -26,7 +27,9 @@ function systemsInSight(page, offset, height) {
 }
 
 // A timeline as engraved music, filling its parent. The indexes are of the timeline's chords.
-export const Staff = memo(function Staff({timeline, symbolStyle, selectedIndex, soundingIndex}) {
+// A new `spotlight` ({index}) is scrolled into sight.
+export const Staff = memo(function Staff(props) {
+  const {timeline, symbolStyle, selectedIndex, soundingIndex, spotlight} = props;
   const {t} = useTranslation();
   const {width, height, offset, reveal, scrollProps} = useViewport();
   const label = useMemo(() => describe(t, timeline, symbolStyle), [t, timeline, symbolStyle]);
@@ -38,8 +41,9 @@ export const Staff = memo(function Staff({timeline, symbolStyle, selectedIndex, 
 
   const selected = page && timeline.chords[selectedIndex];
   const sounding = page && timeline.chords[soundingIndex];
-  useKeepInSight(reveal, selectedIndex, selected && extentOf(page, selected));
-  useKeepInSight(reveal, soundingIndex, sounding && extentOf(page, sounding));
+  useChordInSight({selectedIndex, soundingIndex, spotlight}, index => {
+    if (page && timeline.chords[index]) reveal(extentOf(page, timeline.chords[index]));
+  });
 
   const shown = page ? systemsInSight(page, offset, height) : [];
   return (

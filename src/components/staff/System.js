@@ -1,6 +1,5 @@
 import {memo} from 'react';
 import Svg, {Path, Text} from 'react-native-svg';
-import styled from 'styled-components/native';
 import {colors, fonts} from '~/common/theme';
 import {units, UNITS_PER_SPACE} from '~/music/notation/ink';
 import {TEXT_SIZE} from '~/music/notation/metrics';
@@ -20,33 +19,27 @@ export const System = memo(function System({drawing, scale, left, top}) {
   // Half a pixel down, each staff line fills one row of pixels instead of blurring over two.
   const viewBox = [0, -0.5, width, height].map(pixels => pixels * unitsPerPixel).join(' ');
   return (
-    <Place style={{left, top}}>
-      <Svg width={width} height={height} viewBox={viewBox}>
-        <Path d={lines} fill={colors.textMuted} />
-        <Path d={opening} fill={colors.ink} />
-        <Path d={ink} fill={colors.ink} />
-        {symbols.map((symbol, index) => (
-          <Label
-            key={index}
-            label={symbol}
-            size={TEXT_SIZE.symbol}
-            fontFamily={fonts.symbols}
-            fill={colors.ink}
-          />
-        ))}
-        {barNumber && (
-          <Label
-            label={barNumber}
-            size={TEXT_SIZE.barNumber}
-            fontFamily={fonts.regular}
-            fill={colors.textMuted}
-          />
-        )}
-      </Svg>
-    </Place>
+    <Svg width={width} height={height} viewBox={viewBox} style={{position: 'absolute', left, top}}>
+      <Path d={lines} fill={colors.textMuted} />
+      <Path d={opening} fill={colors.ink} />
+      <Path d={ink} fill={colors.ink} />
+      {symbols.map((symbol, index) => (
+        <Label
+          key={index}
+          label={symbol}
+          size={TEXT_SIZE.symbol}
+          fontFamily={fonts.symbols}
+          fill={colors.ink}
+        />
+      ))}
+      {barNumber && (
+        <Label
+          label={barNumber}
+          size={TEXT_SIZE.barNumber}
+          fontFamily={fonts.regular}
+          fill={colors.textMuted}
+        />
+      )}
+    </Svg>
   );
 });
-
-const Place = styled.View`
-  position: absolute;
-`;

@@ -1,11 +1,11 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {useScrollTarget} from '~/common/useScrollTarget';
 
 // Scrolling redraws once in this many pixels, and this much is drawn beyond each edge.
 export const SCROLL_STEP = 64;
 
 // The size and scroll position of a ScrollView that is given `scrollProps`.
-// reveal(top, bottom) scrolls a stretch of its content into sight, or its top if it is too tall.
+// reveal({top, bottom}) scrolls a stretch of its content into sight, or its top if it is too tall.
 export function useViewport() {
   const {ref, scrollTo, repeat} = useScrollTarget();
   const exact = useRef({offset: 0, height: 0});
@@ -14,7 +14,7 @@ export function useViewport() {
   const [offset, setOffset] = useState(0);
 
   const reveal = useCallback(
-    (top, bottom) => {
+    ({top, bottom}) => {
       const view = exact.current;
       const end = Math.min(bottom, top + view.height);
       if (top >= view.offset - 1 && end <= view.offset + view.height + 1) return;
@@ -42,13 +42,4 @@ export function useViewport() {
     },
   };
   return {width, height, offset, reveal, scrollProps};
-}
-
-// Reveals an extent ({top, bottom}, if any) when it moves or `index` changes, and otherwise leaves
-// the user free to scroll.
-export function useKeepInSight(reveal, index, extent) {
-  const {top, bottom} = extent ?? {};
-  useEffect(() => {
-    if (top !== undefined) reveal(top, bottom);
-  }, [reveal, index, top, bottom]);
 }

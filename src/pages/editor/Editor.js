@@ -1,13 +1,9 @@
-import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
 import {useTranslation} from '~/common/i18n';
 import {sizes, space} from '~/common/theme';
 import {useStableActions} from '~/common/useLatestCallback';
 import {useScreenSize} from '~/common/useScreenSize';
-import {KeyboardRoom} from '~/components/basics/KeyboardRoom';
-import {Column, Panel} from '~/components/basics/Layout';
-import {Page} from '~/components/basics/Page';
+import {Slots} from '~/components/basics/Slots';
 import {Caption} from '~/components/basics/Text';
 import {ChordLane, useLaneHeight} from '~/components/lane/ChordLane';
 import {ProjectGate} from '~/components/ProjectGate';
@@ -17,16 +13,14 @@ import {useEditor} from '~/hooks/useEditor';
 import {useProject} from '~/hooks/useProject';
 import {chordMenu} from './chordMenu';
 import {EditorBar} from './EditorBar';
+import {EditorFrame, SHORTEST_STAFF} from './EditorFrame';
 import {EditorSheets} from './EditorSheets';
 import {HeaderActions} from './HeaderActions';
 
 const SOUND_CONTROLS_FROM = 800;
 // On a phone held sideways, a sheet needs the room more than the lane does.
 const SHORTEST_SHEET = 300;
-// With less room than this for the staff, it scrolls together with the lane.
-const SHORTEST_STAFF = 270;
 const BAR_HEIGHT = 92;
-const SCROLLING = {gap: space.gap};
 
 export function Editor() {
   const {t} = useTranslation();
@@ -42,7 +36,8 @@ function ProjectEditor({project}) {
   const editor = useEditor(project);
   const {timeline, symbolStyle, sheet, spotlight, actions, canUndo, canRedo} = editor;
   const {chords} = project;
-  const marks = {selectedIndex: sheet?.index, soundingIndex: editor.playback.soundingIndex};
+  const {soundingIndex} = editor.playback;
+  const marks = {selectedIndex: sheet?.index, soundingIndex, spotlight};
 
   const indexOf = id => chords.findIndex(chord => chord.id === id);
   const tileActions = useStableActions({
@@ -58,44 +53,26 @@ function ProjectEditor({project}) {
   const clearTop = Math.min(laneBottom, height - SHORTEST_SHEET);
 
   return (
-    <Page
-      title={project.name}
-      onBack={goBack}
-      actions={
+    <Slots
+      header={
         <HeaderActions
           {...{actions, canUndo, canRedo}}
           isEmpty={chords.length === 0}
           hasMelody={project.kind === 'harmonization'}
         />
-      }>
-      <Parts>
-        <Music {...(isCramped && {as: ScrollView, contentContainerStyle: SCROLLING})}>
-          <ChordLane
-            {...{project, timeline, symbolStyle, spotlight, ...marks, ...tileActions}}
-            onMove={actions.move}
-            onAdd={actions.addChord}
-          />
-          {chords.some(chord => chord.warning) && <Caption>{t('editor.warningLegend')}</Caption>}
-          <StaffPanel $isCramped={isCramped}>
-            <Staff {...{timeline, symbolStyle, ...marks}} />
-          </StaffPanel>
-        </Music>
-        <EditorBar {...{project, editor, hasSoundControls}} />
-      </Parts>
+      }
+      lane={
+        <ChordLane
+          {...{project, timeline, symbolStyle, ...marks, ...tileActions}}
+          onMove={actions.move}
+          onAdd={actions.addChord}
+        />
+      }
+      legend={chords.some(chord => chord.warning) && <Caption>{t('editor.warningLegend')}</Caption>}
+      staff={<Staff {...{timeline, symbolStyle, ...marks}} />}
+      bar={<EditorBar {...{project, editor, hasSoundControls}} />}>
+      <EditorFrame title={project.name} isCramped={isCramped} />
       {sheet && <EditorSheets {...{project, editor, clearTop, hasSoundControls}} />}
-    </Page>
+    </Slots>
   );
 }
-
-const Parts = styled(KeyboardRoom)`
-  gap: ${space.gap}px;
-`;
-
-const Music = styled(Column)`
-  flex: 1;
-`;
-
-const StaffPanel = styled(Panel)`
-  ${props => (props.$isCramped ? `height: ${SHORTEST_STAFF}px;` : 'flex: 1;')}
-  padding: ${space.tight}px;
-`;

@@ -52,7 +52,6 @@ export function Generator() {
       }>
       {/* On iOS the scroll views make room, and bring the field into sight. */}
       <KeyboardRoom enabled={Platform.OS === 'android'}>
-        {' '}
         {isWide ? (
           <SideBySide>
             <InputsColumn keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
@@ -74,7 +73,7 @@ export function Generator() {
             </Fill>
           </ScrollView>
         )}
-      </KeyboardRoom>{' '}
+      </KeyboardRoom>
       <Actions>
         <Action
           look={isFresh ? 'soft' : 'solid'}
