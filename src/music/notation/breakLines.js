@@ -10,27 +10,34 @@ const MOST_STRETCH = 2.6;
 const NEARLY_FULL = 0.8;
 
 // The width that the widest bar needs on a line of its own.
-export const narrowestLine = ({fifths, bars}) =>
-  bars.reduce((widest, bar) => Math.max(widest, bar.leastWidth), 0) +
-  openingWidth(fifths, true) +
-  FINAL_BARLINE_WIDTH;
+export function narrowestLine({fifths, sizes}) {
+  let widest = 0;
+  for (let bar = 0; bar < sizes.length; bar++) {
+    if (sizes[bar].leastWidth > widest) widest = sizes[bar].leastWidth;
+  }
+  return widest + openingWidth(fifths, true) + FINAL_BARLINE_WIDTH;
+}
 
 // Breaks a score into lines `width` wide: [{firstBar, count, fixed, music}], where `music` is the
 // width that the bars ask for and `fixed` the rest. Eight bars are halved until they fit, so lines
 // start where phrases do, and an edit moves no line outside its own eight bars.
-export function breakLines({fifths, bars}, width) {
+export function breakLines({fifths, sizes}, width) {
   const lines = [];
+  const firstOpening = openingWidth(fifths, true);
+  const opening = openingWidth(fifths, false);
   const place = (firstBar, size) => {
-    const count = Math.min(size, bars.length - firstBar);
+    const count = Math.min(size, sizes.length - firstBar);
     if (count <= 0) return;
+    const endBar = firstBar + count;
     let music = 0;
     let tight = 0;
-    for (let bar = firstBar; bar < firstBar + count; bar++) {
-      music += bars[bar].width;
-      tight += bars[bar].leastWidth;
+    for (let index = firstBar; index < endBar; index++) {
+      const bar = sizes[index];
+      music += bar.width;
+      tight += bar.leastWidth;
     }
-    const ending = firstBar + count === bars.length ? FINAL_BARLINE_WIDTH : 0;
-    const fixed = openingWidth(fifths, firstBar === 0) + ending;
+    const ending = endBar === sizes.length ? FINAL_BARLINE_WIDTH : 0;
+    const fixed = (firstBar === 0 ? firstOpening : opening) + ending;
     if (count === 1 || fixed + (count > PHRASE_BARS ? music * LONG_LINE_EASE : tight) <= width) {
       lines.push({firstBar, count, fixed, music});
     } else {
@@ -38,7 +45,7 @@ export function breakLines({fifths, bars}, width) {
       place(firstBar + size / 2, size / 2);
     }
   };
-  for (let bar = 0; bar < bars.length; bar += LONGEST_LINE) place(bar, LONGEST_LINE);
+  for (let bar = 0; bar < sizes.length; bar += LONGEST_LINE) place(bar, LONGEST_LINE);
   return lines;
 }
 

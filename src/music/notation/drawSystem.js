@@ -14,6 +14,7 @@ import {OPENING, SPACING, VERTICAL} from './metrics.js';
 import {justify} from './spacing.js';
 
 const recallSystem = createMemory(24);
+const drawings = new WeakMap();
 const recallOpening = createMemory(8);
 // A tie that crosses to another system stops this far before the barline.
 const TIE_INSET = 0.4;
@@ -49,7 +50,7 @@ function beatEdges(bars, places, firstBar) {
   return [...edges, {beat: end, x: places[places.length - 1].right}];
 }
 
-function draw(score, {tops, height}, {firstBar, bars, width, isLast}) {
+function draw(score, {tops, height}, {firstBar, width, isLast}, bars) {
   const hasEnding = isLast && !score.isEmpty;
   const right = width - (hasEnding ? FINAL_BARLINE_WIDTH : 0);
   const places = justify(bars, openingWidth(score.fifths, firstBar === 0), right);
@@ -88,10 +89,14 @@ function draw(score, {tops, height}, {firstBar, bars, width, isLast}) {
 // A system that has not changed is the same object as before, so painting can skip it.
 export function drawSystem({score, frame, systems}, index) {
   const system = systems[index];
-  const {firstBar, bars, width, isLast} = system;
+  if (drawings.has(system)) return drawings.get(system);
+  const {firstBar, count, width, isLast} = system;
+  const bars = score.barsBetween(firstBar, firstBar + count);
   const where = `${score.fifths} ${firstBar} ${width} ${isLast} ${frame.tops} ${frame.height}`;
   const id = `${where} ${bars.map(bar => bar.id)}`;
-  return recallSystem(id, () => draw(score, frame, system));
+  const drawing = recallSystem(id, () => draw(score, frame, system, bars));
+  drawings.set(system, drawing);
+  return drawing;
 }
 
 // The stretch {left, right} of a drawn system in which a span of beats sounds, or null.

@@ -22,7 +22,7 @@ function awkwardness(pitches, count) {
 }
 
 // How many of a chord's ascending pitches go on the bass staff. The bass note always does.
-function countOnBassStaff(pitches) {
+export function countOnBassStaff(pitches) {
   let best = pitches.length;
   let least = Infinity;
   for (let count = 1; count < pitches.length; count++) {

@@ -13,37 +13,29 @@ const MARGIN = 4;
 
 // Every system has the same staves, as far apart as the highest and lowest ink of the score asks:
 //   {tops: each staff's top line, height}
-function frameFor({clefs, bars}) {
-  const above = clefs.map(() => 0);
-  const below = clefs.map(() => 0);
-  for (const {voices} of bars) {
-    for (let staff = 0; staff < voices.length; staff++) {
-      above[staff] = Math.max(above[staff], voices[staff].above);
-      below[staff] = Math.max(below[staff], voices[staff].below);
-    }
-  }
+function frameFor({reaches}) {
   const room = (least, reach) => Math.max(least, Math.ceil(reach));
-  const tops = [VERTICAL.symbolRow + room(VERTICAL.above, above[0]) + VERTICAL.symbolRise];
-  for (let staff = 1; staff < clefs.length; staff++) {
-    const gap = room(VERTICAL.between, below[staff - 1] + above[staff] + VERTICAL.clearance);
-    tops.push(tops[staff - 1] + STAFF_HEIGHT + gap);
+  const tops = [VERTICAL.symbolRow + room(VERTICAL.above, reaches[0].above) + VERTICAL.symbolRise];
+  for (let staff = 1; staff < reaches.length; staff++) {
+    const ink = reaches[staff - 1].below + reaches[staff].above;
+    tops.push(tops[staff - 1] + STAFF_HEIGHT + room(VERTICAL.between, ink + VERTICAL.clearance));
   }
-  const last = clefs.length - 1;
-  const height = tops[last] + STAFF_HEIGHT + room(VERTICAL.below, below[last] + VERTICAL.clearance);
-  return {tops, height};
+  const last = reaches.length - 1;
+  const below = room(VERTICAL.below, reaches[last].below + VERTICAL.clearance);
+  return {tops, height: tops[last] + STAFF_HEIGHT + below};
 }
 
 // The largest scale that shows everything. Failing that, the largest at which a system fits the
 // box and most lines hold four bars (two on a phone). A bar is never wider than the box.
-function chooseScale(score, frame, width, height) {
+function chooseScale(score, frame, width, height, linesAt) {
   const largest = width / narrowestLine(score);
   const scales = SCALES.filter(scale => scale <= largest && scale * frame.height <= height);
   if (scales.length === 0) return Math.min(largest, SCALES[SCALES.length - 1]);
 
   const isPhone = width < PHONE_WIDTH;
-  const fullLines = Math.ceil(score.bars.length / (isPhone ? 2 : 4));
+  const fullLines = Math.ceil(score.sizes.length / (isPhone ? 2 : 4));
   const hasAtMost = (lines, scale) =>
-    score.bars.length <= lines * LONGEST_LINE && breakLines(score, width / scale).length <= lines;
+    score.sizes.length <= lines * LONGEST_LINE && linesAt(scale).length <= lines;
   const showsAll = scale =>
     scale >= SMALL &&
     hasAtMost(Math.min(Math.floor(height / (scale * frame.height)), fullLines), scale);
@@ -53,20 +45,22 @@ function chooseScale(score, frame, width, height) {
 }
 
 // Sets a score (see measureScore) in a box of pixels:
-//   {score, frame, systems: [{firstBar, bars, width, isLast}]} in staff spaces, and in pixels
+//   {score, frame, systems: [{firstBar, count, width, isLast}]} in staff spaces, and in pixels
 //   {scale, left, top: the first system's corner, systemHeight, height: of all there is to scroll}
 // Music smaller than the box is centred in it.
 export function layOutPage(score, box) {
   const frame = frameFor(score);
   const pixels = box.width - 2 * MARGIN;
-  const scale = chooseScale(score, frame, pixels, box.height);
+  const tried = {};
+  const linesAt = scale => (tried[scale] ??= breakLines(score, pixels / scale));
+  const scale = chooseScale(score, frame, pixels, box.height, linesAt);
   const width = pixels / scale;
-  const lines = breakLines(score, width);
+  const lines = linesAt(scale);
   const systems = lines.map(({firstBar, count}, index) => {
     const isLast = index === lines.length - 1;
     return {
       firstBar,
-      bars: score.bars.slice(firstBar, firstBar + count),
+      count,
       width: isLast && !score.isEmpty ? lastLineWidth(lines, width) : width,
       isLast,
     };

@@ -41,10 +41,10 @@ function pointsOf(path) {
 test('every bar is on one system, and no system is wider than the box', () => {
   for (const {timeline, box, page} of CASES) {
     let next = 0;
-    for (const {firstBar, bars, width} of page.systems) {
+    for (const {firstBar, count, width} of page.systems) {
       expect(firstBar).toBe(next);
       expect(page.left + width * page.scale).toBeLessThanOrEqual(box.width);
-      next += bars.length;
+      next += count;
     }
     expect(next).toBe(timeline.bars);
   }
@@ -84,7 +84,7 @@ test.each([
   ['a phone has two bars a line', 6, PHONE, [2, 2, 2]],
 ])('%s', (_, bars, box, expected) => {
   const page = pageOf(triads(cadences(bars)), box);
-  expect(page.systems.map(system => system.bars.length)).toEqual(expected);
+  expect(page.systems.map(system => system.count)).toEqual(expected);
   expect(page.systemHeight).toBeLessThanOrEqual(box.height);
 });
 

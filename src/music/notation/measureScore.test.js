@@ -3,10 +3,13 @@ import {chordSymbol} from '../theory/describe.js';
 import {buildTimeline} from '../timeline.js';
 import {keySignatureYs} from './clefs.js';
 import {GLYPHS} from './glyphs.js';
+import {measureBars} from './measureBars.js';
 import {measureScore} from './measureScore.js';
 import {justify} from './spacing.js';
 
 const TIMELINES = seededProjects(168, 5).map(buildTimeline);
+
+const allBars = score => score.barsBetween(0, score.sizes.length);
 
 const ALTERS = new Map([
   [GLYPHS.accidentalDoubleFlat, -2],
@@ -18,12 +21,13 @@ const ALTERS = new Map([
 const WHITE_KEYS = [0, 2, 4, 5, 7, 9, 11];
 
 // Plays a staff as a musician would, from heads, signs and ties alone: [{beat, midi}].
-function sightRead({fifths, clefs, bars}, staff) {
+function sightRead(score, staff) {
+  const {fifths, clefs} = score;
   const clef = clefs[staff];
   // The G clef curls round G4, and the F clef's dots enclose F3.
   const stepAt = y => (clef.glyph === GLYPHS.gClef ? 32 : 24) + (clef.y - y) * 2;
   const inKey = keySignatureYs(fifths, clef).map(y => stepAt(y) % 7);
-  return bars.flatMap(({voices}, bar) => {
+  return allBars(score).flatMap(({voices}, bar) => {
     const inForce = new Map();
     const {shapes, beats} = voices[staff];
     return shapes.flatMap(({marks, heads, tiedFrom}, index) => {
@@ -54,7 +58,7 @@ test('the page reads back as the notes that sound', () => {
 
 test.each(['text', 'jazz'])('each chord has one %s symbol, on its own beat', style => {
   for (const timeline of TIMELINES) {
-    const shown = measureScore(timeline, style).bars.flatMap(({symbols}, bar) =>
+    const shown = allBars(measureScore(timeline, style)).flatMap(({symbols}, bar) =>
       symbols.map(({beat, text}) => [bar * 4 + beat, text]),
     );
     expect(shown).toEqual(
@@ -72,7 +76,7 @@ const collide = (a, b) =>
 
 test('at its tightest, no head, sign, dot or rest meets another or a barline', () => {
   const faults = [];
-  for (const bar of new Set(TIMELINES.flatMap(each => measureScore(each, 'text').bars))) {
+  for (const bar of new Set(TIMELINES.flatMap(each => allBars(measureScore(each, 'text'))))) {
     const [{xs}] = justify([bar], 0, bar.leastWidth);
     for (const {shapes, beats} of bar.voices) {
       const marks = shapes.flatMap((shape, index) =>
@@ -88,11 +92,54 @@ test('at its tightest, no head, sign, dot or rest meets another or a barline', (
   expect(faults).toEqual([]);
 });
 
+describe('long music', () => {
+  const LONG = TIMELINES.filter(({bars}) => bars > 16).map((timeline, index) => {
+    const style = index % 2 ? 'text' : 'jazz';
+    const exact = measureBars(timeline, style, 0, timeline.bars);
+    return {score: measureScore(timeline, style), exact};
+  });
+  const ROUNDING = 1e-9;
+
+  test('is never estimated narrower or lower than it is', () => {
+    const faults = LONG.flatMap(({score: {sizes, reaches}, exact}) => {
+      expect(sizes).toHaveLength(exact.length);
+      const exceeds = (real, bound, fields) =>
+        fields.some(field => !(real[field] <= bound[field] + ROUNDING));
+      return exact.filter(
+        (bar, index) =>
+          exceeds(bar, sizes[index], ['width', 'leastWidth']) ||
+          bar.voices.some((voice, staff) => exceeds(voice, reaches[staff], ['above', 'below'])),
+      );
+    });
+    expect(LONG.length).toBeGreaterThan(50);
+    expect(faults.map(bar => bar.id)).toEqual([]);
+  });
+
+  test('is estimated within 2% of its width overall', () => {
+    const total = bars => bars.reduce((sum, bar) => sum + bar.width, 0);
+    const estimated = total(LONG.flatMap(({score}) => score.sizes));
+    expect(estimated / total(LONG.flatMap(({exact}) => exact))).toBeLessThan(1.02);
+  });
+
+  test('has the same ties and courtesy accidentals when each bar is shaped alone', () => {
+    for (const {score, exact} of LONG) {
+      const alone = exact.flatMap((_, bar) => score.barsBetween(bar, bar + 1));
+      expect(alone.map(bar => bar.id)).toEqual(exact.map(bar => bar.id));
+    }
+  });
+
+  test('is measured in full if its chords leave the half bars', () => {
+    const chords = Array(32).fill({root: 1, quality: 'm7', durationBeats: 3});
+    const score = measureScore(buildTimeline(makeProject({chords})), 'text');
+    expect(score.sizes.map(size => size.width)).toEqual(allBars(score).map(bar => bar.width));
+  });
+});
+
 describe('a second', () => {
   const headXs = voicedNotes => {
     const project = makeProject({chords: [{root: 0, quality: 'sus2', durationBeats: 2}]});
     project.chords[0].voicedNotes = voicedNotes;
-    const [shape] = measureScore(buildTimeline(project), 'text').bars[0].voices[0].shapes;
+    const [shape] = allBars(measureScore(buildTimeline(project), 'text'))[0].voices[0].shapes;
     return shape.heads.map(head => Math.sign(head.x));
   };
 

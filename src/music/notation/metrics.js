@@ -37,6 +37,9 @@ export const TIE = {
   highestArch: 0.85,
 };
 
+// From the centre of a head to the far edge of its tie.
+export const TIE_REACH = TIE.overHead + TIE.highestArch + THICKNESS.tie;
+
 export const SPACING = {
   // The room that a sixteenth asks for; twice the length asks for √2 times as much.
   sixteenth: 2.1,

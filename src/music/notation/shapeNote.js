@@ -1,5 +1,5 @@
 import {GLYPHS} from './glyphs.js';
-import {MIDDLE_LINE, NOTE, STAFF_HEIGHT, THICKNESS, TIE} from './metrics.js';
+import {MIDDLE_LINE, NOTE, STAFF_HEIGHT, THICKNESS, TIE_REACH} from './metrics.js';
 import {stackAccidentals} from './stackAccidentals.js';
 import {DOWN, stemDirection, stemTip, UP} from './stems.js';
 
@@ -17,7 +17,6 @@ const RESTS = {
 };
 // How far from a head's centre its stem joins it.
 const STEM_JOINT = 0.17;
-const TIE_REACH = TIE.overHead + TIE.highestArch + THICKNESS.tie;
 
 const boxOf = ({glyph, x, y}) => ({
   left: x,

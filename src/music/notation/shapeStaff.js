@@ -8,8 +8,8 @@ import {shapeNote, shapeRest, withTies} from './shapeNote.js';
 import {splitIntoBars} from './splitIntoBars.js';
 import {placeBeam} from './stems.js';
 
-const recallShape = createMemory(2000);
-const recallVoice = createMemory(1200);
+const recallShape = createMemory(1000);
+const recallVoice = createMemory(400);
 
 // An event with what all its pieces share: its heads' `ys`, and a `look` that names its pitches.
 function onStaff({startBeat, durationBeats, pitches}, clef) {
@@ -70,15 +70,16 @@ function lookOf(bar) {
   return look;
 }
 
-// One staff's events as a voice for each of `bars` bars, ready to be spaced:
+// One staff's events as a voice for each bar in a range of a timeline's, ready to be spaced:
 //   {id, shapes, beats: each shape's beat in the bar, above, below: the ink's reach beyond the staff,
 //    beams: [{first: a shape's index, joints, direction, from, to}], altered: see lettersLeftAltered}
 // Voices that look alike have the same id and are worked out once.
-export function shapeStaff(events, bars, clef, fifths) {
+export function shapeStaff(events, clef, {fifths, bars: count}, {firstBar, endBar}) {
   const placed = events.map(event => onStaff(event, clef));
   const opening = `${clef.topStep} ${fifths}`;
-  let altered = '';
-  return splitIntoBars(placed, bars).map(bar => {
+  const bars = splitIntoBars(placed, count, {firstBar: Math.max(0, firstBar - 1), endBar});
+  let altered = firstBar > 0 ? lettersLeftAltered(bars.shift(), fifths) : '';
+  return bars.map(bar => {
     const id = opening + altered + lookOf(bar);
     const voice = recallVoice(id, () => shapeVoice(id, bar, fifths, altered));
     altered = voice.altered;

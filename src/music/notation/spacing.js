@@ -3,10 +3,15 @@ import {LETTER_WIDTHS} from './glyphs.js';
 import {SPACING, TEXT_SIZE} from './metrics.js';
 
 export function symbolWidth(text) {
+  const widths = LETTER_WIDTHS;
   let width = 0;
-  for (let index = 0; index < text.length; index++) width += LETTER_WIDTHS[text[index]];
+  for (let index = 0; index < text.length; index++) width += widths[text[index]];
   return width * TEXT_SIZE.symbol;
 }
+
+export const symbolDistance = text => symbolWidth(text) + SPACING.betweenSymbols;
+
+export const idealGap = beats => SPACING.sixteenth * Math.sqrt(beats / SIXTEENTH);
 
 // Widens the gaps from column `from` to column `to` evenly, until they add up to `distance`.
 function keepApart(columns, {from, to, distance}) {
@@ -35,12 +40,18 @@ function sharedBeats(voices) {
 
 const columnAt = (beats, beat) => (beat === undefined ? beats.length : beats.indexOf(beat));
 
-function widthAt(stretch, lead, columns) {
+// The bar that holds these columns; see spaceBar.
+export function sizeColumns(columns) {
+  const {afterBarline, barlineToAccidental, tightest} = SPACING;
+  const lead = Math.max(afterBarline, columns[0].overhang + barlineToAccidental);
   let width = lead;
+  let leastWidth = lead;
   for (let index = 0; index < columns.length; index++) {
-    width += Math.max(columns[index].least, columns[index].ideal * stretch);
+    const {least, ideal} = columns[index];
+    width += Math.max(least, ideal);
+    leastWidth += Math.max(least, ideal * tightest);
   }
-  return width;
+  return {lead, columns, width, leastWidth};
 }
 
 // Lines up a bar's voices (see shapeStaff) and chord symbols ({beat, text}) in columns:
@@ -50,14 +61,14 @@ function widthAt(stretch, lead, columns) {
 export function spaceBar(voices, symbols) {
   const beats = sharedBeats(voices);
   const columns = beats.map((beat, index) => {
-    const sixteenths = ((beats[index + 1] ?? BEATS_PER_BAR) - beat) / SIXTEENTH;
-    return {beat, overhang: 0, least: 0, ideal: SPACING.sixteenth * Math.sqrt(sixteenths)};
+    const ideal = idealGap((beats[index + 1] ?? BEATS_PER_BAR) - beat);
+    return {beat, overhang: 0, least: 0, ideal};
   });
 
   const needs = symbols.map(({beat, text}, index) => ({
     from: columnAt(beats, beat),
     to: columnAt(beats, symbols[index + 1]?.beat),
-    distance: symbolWidth(text) + SPACING.betweenSymbols,
+    distance: symbolDistance(text),
   }));
   for (let staff = 0; staff < voices.length; staff++) {
     const {shapes, beats: own} = voices[staff];
@@ -71,10 +82,7 @@ export function spaceBar(voices, symbols) {
   // Neighbours first, since the room that they take also serves the longer spans.
   if (columns.length > 1) needs.sort((a, b) => a.to - a.from - (b.to - b.from));
   for (let index = 0; index < needs.length; index++) keepApart(columns, needs[index]);
-
-  const lead = Math.max(SPACING.afterBarline, columns[0].overhang + SPACING.barlineToAccidental);
-  const leastWidth = widthAt(SPACING.tightest, lead, columns);
-  return {lead, columns, width: widthAt(1, lead, columns), leastWidth};
+  return sizeColumns(columns);
 }
 
 // The factor on every ideal gap that fills `room`, when no gap may be less than its least.

@@ -50,16 +50,20 @@ function snap(event) {
 //    event: null for a rest, tiedFrom, tiedTo}
 // `startBeat` counts from the start of the music. A silent bar is one whole rest. Events snap to
 // sixteenths, and each ends where the next begins; of two that begin together, the longer stays.
-export function splitIntoBars(events, bars) {
+// A `range` asks for some of the bars only.
+export function splitIntoBars(events, bars, range = {firstBar: 0, endBar: bars}) {
+  const {firstBar, endBar} = range;
   const total = bars * BAR;
-  const result = new Array(bars).fill(null).map(() => []);
+  const result = [];
+  for (let bar = firstBar; bar < endBar; bar++) result.push([]);
 
   const write = (event, start, end) => {
-    for (let at = start; at < end;) {
+    const stop = Math.min(end, endBar * BAR);
+    for (let at = Math.max(start, firstBar * BAR); at < stop;) {
       const place = at % BAR;
       const room = Math.min(end - at, BAR - place);
       const {length, type, dots} = longestValue(event ? NOTE_VALUES : REST_VALUES, place, room);
-      result[(at - place) / BAR].push({
+      result[(at - place) / BAR - firstBar].push({
         startBeat: at * SIXTEENTH,
         durationBeats: length * SIXTEENTH,
         type,
