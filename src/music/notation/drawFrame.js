@@ -1,6 +1,7 @@
+import {createMemory} from '../memory.js';
 import {keySignatureYs} from './clefs.js';
 import {GLYPHS} from './glyphs.js';
-import {glyphAt, rectangle, stretchedGlyphAt} from './ink.js';
+import {glyphAt, rectangle, stretchedOutline} from './ink.js';
 import {OPENING, STAFF_HEIGHT, THICKNESS} from './metrics.js';
 import {accidentalGlyph} from './stackAccidentals.js';
 
@@ -43,11 +44,16 @@ export const drawBarline = (tops, right) =>
 // The thick stroke that makes the barline at `x` a final one.
 export const drawEnding = (tops, x) => across(tops, x + FINAL_GAP, THICKNESS.finalBarline);
 
+const recallBrace = createMemory(8);
+
 function drawBrace(trebleTop, bassTop) {
-  const {brace} = GLYPHS;
   const bottom = bassTop + STAFF_HEIGHT;
-  const scaleX = (OPENING.brace - OPENING.braceGap) / brace.width;
-  return stretchedGlyphAt(brace, 0, bottom, scaleX, (trebleTop - bottom) / brace.top);
+  const stretched = recallBrace(bottom - trebleTop, () => {
+    const {brace} = GLYPHS;
+    const scaleX = (OPENING.brace - OPENING.braceGap) / brace.width;
+    return {outline: stretchedOutline(brace, scaleX, (trebleTop - bottom) / brace.top)};
+  });
+  return glyphAt(stretched, 0, bottom);
 }
 
 // Brace, clefs, key signature and, on the first system, the meter.

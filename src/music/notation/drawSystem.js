@@ -16,6 +16,7 @@ import {justify} from './spacing.js';
 const recallSystem = createMemory(24);
 const drawings = new WeakMap();
 const recallOpening = createMemory(8);
+const recallLines = createMemory(8);
 // A tie that crosses to another system stops this far before the barline.
 const TIE_INSET = 0.4;
 
@@ -69,7 +70,7 @@ function draw(score, {tops, height}, {firstBar, width, isLast}, bars) {
   return {
     width,
     height,
-    lines: drawStaffLines(tops, width),
+    lines: recallLines(`${tops} ${width}`, () => drawStaffLines(tops, width)),
     opening: recallOpening(`${score.fifths} ${tops} ${firstBar === 0}`, () =>
       drawOpening(score, tops, firstBar === 0),
     ),

@@ -1,6 +1,6 @@
 import {clamp} from '../limits.js';
 import {crescent} from './ink.js';
-import {MIDDLE_LINE, THICKNESS, TIE} from './metrics.js';
+import {MIDDLE_LINE, TIE} from './metrics.js';
 import {DOWN, UP} from './stems.js';
 
 const ARCH_PER_SPACE = 0.11;
@@ -31,15 +31,18 @@ function tieDirection(shapes, index) {
 function tieEnd({shape, x}, index, side, direction, isOuter) {
   const head = shape.heads[index];
   const centre = head.x + head.glyph.width / 2;
-  const {stem} = shape;
+  const {stem, marks} = shape;
   if (isOuter) {
     const isBlocked = stem?.direction === direction && (stem.x - centre) * side > 0;
     return x + (isBlocked ? stem.x + side * 2 * TIE.endGap : centre + side * TIE.endGap);
   }
-  const edges = shape.marks
-    .filter(mark => Math.abs(mark.y - head.y) < 1)
-    .map(mark => side * (side > 0 ? mark.x + mark.glyph.width : mark.x));
-  return x + side * (Math.max(...edges) + TIE.endGap);
+  let edge = -Infinity;
+  for (let at = 0; at < marks.length; at++) {
+    const mark = marks[at];
+    if (mark.y <= head.y - 1 || mark.y >= head.y + 1) continue;
+    edge = Math.max(edge, side > 0 ? mark.x + mark.glyph.width : -mark.x);
+  }
+  return x + side * (edge + TIE.endGap);
 }
 
 // A tie that peaks on a staff line is lost in it, so its arch is eased into the nearer space.
@@ -53,18 +56,19 @@ function clearOfLines(y, direction, arch) {
 
 // Either note is missing where the tie crosses to another system; it then runs to `left` or `right`.
 function drawTiesBetween(from, to, top, left, right) {
-  const shapes = [from, to].filter(Boolean).map(note => note.shape);
+  const shapes = from && to ? [from.shape, to.shape] : [(from ?? to).shape];
   const {heads} = shapes[0];
+  const {overHead, besideHead} = TIE;
   let ink = '';
-  heads.forEach((head, index) => {
+  for (let index = 0; index < heads.length; index++) {
     const direction = tieDirection(shapes, index);
     const isOuter = index === (direction === UP ? heads.length - 1 : 0);
     const x1 = from ? tieEnd(from, index, 1, direction, isOuter) : left;
     const x2 = to ? tieEnd(to, index, -1, direction, isOuter) : right;
-    const y = head.y + direction * (isOuter ? TIE.overHead : TIE.besideHead);
+    const y = heads[index].y + direction * (isOuter ? overHead : besideHead);
     const arch = clamp((x2 - x1) * ARCH_PER_SPACE, isOuter ? ARCH_RANGE : INNER_ARCH_RANGE);
-    ink += crescent(x1, x2, top + y, direction * clearOfLines(y, direction, arch), THICKNESS.tie);
-  });
+    ink += crescent(x1, x2, top + y, direction * clearOfLines(y, direction, arch));
+  }
   return ink;
 }
 

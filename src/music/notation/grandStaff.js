@@ -13,7 +13,6 @@ const LOWEST_CLOSE_CHORD = 55;
 function awkwardness(pitches, count) {
   const leftTop = pitches[count - 1].midi;
   const rightBottom = pitches[count].midi;
-  if (rightBottom < LOWEST_TREBLE || (count > 1 && leftTop > HIGHEST_BASS)) return Infinity;
   const leftSpan = leftTop - pitches[0].midi;
   const rightSpan = pitches[pitches.length - 1].midi - rightBottom;
   const stretch = Math.max(0, leftSpan - OCTAVE) + Math.max(0, rightSpan - OCTAVE);
@@ -23,12 +22,16 @@ function awkwardness(pitches, count) {
 
 // How many of a chord's ascending pitches go on the bass staff. The bass note always does.
 export function countOnBassStaff(pitches) {
+  if (pitches.length > 1) {
+    const lowest = pitches[1].midi;
+    const isClose = pitches[pitches.length - 1].midi - lowest <= OCTAVE;
+    if (isClose && lowest >= LOWEST_CLOSE_CHORD) return 1;
+  }
   let best = pitches.length;
   let least = Infinity;
   for (let count = 1; count < pitches.length; count++) {
-    const lowest = pitches[count].midi;
-    const isClose = pitches[pitches.length - 1].midi - lowest <= OCTAVE;
-    if (count === 1 && isClose && lowest >= LOWEST_CLOSE_CHORD) return count;
+    if (pitches[count].midi < LOWEST_TREBLE) continue;
+    if (count > 1 && pitches[count - 1].midi > HIGHEST_BASS) continue;
     const cost = awkwardness(pitches, count);
     if (cost < least) {
       best = count;
