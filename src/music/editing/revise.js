@@ -2,7 +2,7 @@ import {missesStrongNote} from '../melody/strongBeats.js';
 import {describeChord} from '../theory/describe.js';
 import {isSameChord} from '../theory/qualities.js';
 import {endBeat} from '../time.js';
-import {voiceChords} from '../voicing/voiceChords.js';
+import {chooseNotes} from '../voicing/voiceChords.js';
 
 const isSameSpan = (a, b) => a.startBeat === b.startBeat && a.durationBeats === b.durationBeats;
 
@@ -54,5 +54,8 @@ export function reviseProject(project, changes) {
     chords[index].voicedNotes = project.chords[index].voicedNotes;
   }
   const {voicing, melody} = revised;
-  return {...revised, chords: voiceChords(chords, {voicing, melody, keep})};
+  chooseNotes(chords, {voicing, melody, keep}).forEach((notes, index) => {
+    chords[keep + index].voicedNotes = notes;
+  });
+  return {...revised, chords};
 }

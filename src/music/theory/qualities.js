@@ -36,11 +36,19 @@ export const QUALITIES = {
 // Listed apart, since an object puts the keys '7' and '9' first.
 export const QUALITY_NAMES = 'maj min dim aug sus2 sus4 7 maj7 m7 m7b5 dim7 9 add9'.split(' ');
 
+const QUALITY_NUMBERS = Object.fromEntries(QUALITY_NAMES.map((name, index) => [name, index]));
+
 // Root first; a slash bass is not included.
 export const chordPitchClasses = ({root, quality: name}) =>
   QUALITIES[name].semitones.map(semitones => pitchClass(root + semitones));
 
 export const bassPitchClass = chord => chord.bass ?? chord.root;
+
+export const CHORD_COUNT = QUALITY_NAMES.length * 12 * 12;
+
+// Below CHORD_COUNT, and different for each chord. A number is a far cheaper id than a string.
+export const chordNumber = ({root, quality, bass}) =>
+  (QUALITY_NUMBERS[quality] * 12 + root) * 12 + (bass ?? root);
 
 export const isSameChord = (a, b) =>
   a.root === b.root && a.quality === b.quality && bassPitchClass(a) === bassPitchClass(b);

@@ -14,4 +14,7 @@ export function placeBass(chord, upper, neighbour) {
 }
 
 // With no bass before it, an opening C looks ahead to the first other bass note.
-export const openingNeighbour = chords => chords.map(lowestBass).find(bass => bass !== C2) ?? C3;
+export function openingNeighbour(chords) {
+  const other = chords.find(chord => lowestBass(chord) !== C2);
+  return other ? lowestBass(other) : C3;
+}

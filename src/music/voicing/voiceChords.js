@@ -1,7 +1,8 @@
+import {createMemory} from '../memory.js';
 import {byStart, endBeat} from '../time.js';
 import {openingNeighbour, placeBass} from './bassLine.js';
 import {chooseChain} from './chooseChain.js';
-import {listVoicings, perfectInterval} from './listVoicings.js';
+import {listContenders, listNumber, listVoicings, perfectInterval} from './listVoicings.js';
 
 // Covering one note of the tune is worse than all the flaws that a voicing can have. Where it cannot
 // be helped, each minor third of overshoot counts as one more flaw.
@@ -30,29 +31,49 @@ function penaltyOf({top, flaws}, tune) {
   return flaws + covered * COVERED_NOTE_PENALTY + overshoot;
 }
 
+const recallSlot = createMemory(300);
+
+// What chooseChain picks from.
+function slotOf(styleName, chord, tune) {
+  if (tune?.length > 0) {
+    const voicings = listVoicings(styleName, chord);
+    return {voicings, penalties: voicings.map(choice => penaltyOf(choice, tune))};
+  }
+  const id = listNumber(styleName, chord);
+  return recallSlot(id, () => {
+    const voicings = listContenders(styleName, chord);
+    return {voicings, penalties: voicings.map(choice => choice.flaws), id};
+  });
+}
+
 function asVoicing([bass, ...upper]) {
   const top = upper[upper.length - 1];
-  return {upper, top, perfect: perfectInterval(bass, top)};
+  const sum = upper.reduce((total, note) => total + note, 0);
+  return {upper, top, sum, perfect: perfectInterval(bass, top)};
+}
+
+// The `voicedNotes` for each chord after the first `keep`; see voiceChords.
+export function chooseNotes(chords, {voicing = 'close', melody, keep = 0} = {}) {
+  const rest = chords.slice(keep);
+  if (rest.length === 0) return [];
+
+  const tunes = melody?.length > 0 ? pitchesOver(rest, melody) : undefined;
+  const slots = rest.map((chord, index) => slotOf(voicing, chord, tunes?.[index]));
+  const leadNotes = chords[keep - 1]?.voicedNotes;
+  let bass = leadNotes ? leadNotes[0] : openingNeighbour(chords);
+  return chooseChain(slots, leadNotes && asVoicing(leadNotes)).map(({upper}, index) => {
+    bass = placeBass(rest[index], upper, bass);
+    return [bass].concat(upper);
+  });
 }
 
 // Gives new chords with `voicedNotes`, ascending from the bass. A chord needs {root, quality} and
-// may have a `bass`; under a melody it also needs its beats. The first `keep` chords keep the
+// may have a `bass`; under a `melody` it also needs its beats. The first `keep` chords keep the
 // voicings that they have.
-export function voiceChords(chords, {voicing = 'close', melody, keep = 0} = {}) {
-  const voiced = chords.slice(0, keep).map(chord => ({...chord}));
-  const rest = chords.slice(keep);
-  if (rest.length === 0) return voiced;
-
-  const tunes = pitchesOver(rest, melody ?? []);
-  const slots = rest.map((chord, index) => {
-    const voicings = listVoicings(voicing, chord);
-    return {voicings, penalties: voicings.map(choice => penaltyOf(choice, tunes[index]))};
-  });
-  const leadNotes = voiced[keep - 1]?.voicedNotes;
-  let bass = leadNotes ? leadNotes[0] : openingNeighbour(chords);
-  chooseChain(slots, leadNotes && asVoicing(leadNotes)).forEach(({upper}, index) => {
-    bass = placeBass(rest[index], upper, bass);
-    voiced.push({...rest[index], voicedNotes: [bass, ...upper]});
-  });
-  return voiced;
+export function voiceChords(chords, options) {
+  const notes = chooseNotes(chords, options);
+  const kept = chords.length - notes.length;
+  return chords.map((chord, index) =>
+    index < kept ? {...chord} : {...chord, voicedNotes: notes[index - kept]},
+  );
 }

@@ -3,6 +3,7 @@ import {chordsArb, endToEnd, melodyArb} from '../../../tests/support/seededProje
 import {VOICINGS} from '../limits.js';
 import {PITCH_CLASSES} from '../theory/pitch.js';
 import {bassPitchClass, chordPitchClasses} from '../theory/qualities.js';
+import {listVoicings} from './listVoicings.js';
 import {motionBetween} from './motion.js';
 import {voiceChords} from './voiceChords.js';
 
@@ -69,6 +70,30 @@ test('takes the least motion at each step, and the start and ties that move leas
     RUNS,
   );
 });
+
+test.each(VOICINGS)(
+  '%s: of all its voicings, a chord takes the least flawed, then the nearest',
+  voicing => {
+    fc.assert(
+      fc.property(chordsArb(2, 16), chords => {
+        const chain = notesOf(chords, {voicing});
+        const beaten = changesIn(chain).filter(([from, to], at) => {
+          const costs = new Map(
+            listVoicings(voicing, chords[at + 1])
+              .map(({upper, flaws}) => ({notes: [to[0], ...upper], flaws}))
+              .filter(({notes}) => !isParallel([from, notes]))
+              .map(({notes, flaws}) => [`${notes}`, flaws * 1000 + upperMotion([from, notes])]),
+          );
+          return costs.get(`${to}`) !== Math.min(...costs.values());
+        });
+        expect(beaten).toEqual([]);
+        // The second time, every step comes from memory.
+        expect(notesOf(chords, {voicing})).toEqual(chain);
+      }),
+      RUNS,
+    );
+  },
+);
 
 test.each(VOICINGS)('%s: 64 chords that keep climbing or falling stay in range', voicing => {
   for (const step of PITCH_CLASSES) {
