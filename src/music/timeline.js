@@ -4,23 +4,47 @@ import {describeChord, spellLoneNote} from './theory/describe.js';
 import {spellKey} from './theory/key.js';
 import {degreeAt} from './theory/modes.js';
 import {noteNamed, pitchClass} from './theory/pitch.js';
-import {QUALITIES} from './theory/qualities.js';
 import {barsNeeded, byStart, endBeat} from './time.js';
 
 const CHORD_VELOCITY = 76;
 
 // The octave follows the letter, so MIDI 71 spelled C♭ is C♭5.
-function spelledPitch(midi, name) {
-  const {letter, alt} = noteNamed(name);
-  return {midi, step: letter, alter: alt, octave: Math.floor((midi - alt) / 12) - 1};
+const spelledPitch = (midi, {letter, alt}) => ({
+  midi,
+  step: letter,
+  alter: alt,
+  octave: Math.floor((midi - alt) / 12) - 1,
+});
+
+// A chord's notes (see noteNamed), indexed by pitch class.
+function notesOfChord({tones, bass}) {
+  const notes = new Array(12);
+  const names = bass ? [bass, ...tones] : tones;
+  for (let index = 0; index < names.length; index++) {
+    const note = noteNamed(names[index]);
+    notes[note.chroma] = note;
+  }
+  return notes;
 }
 
-function nameInChord(midi, spelling) {
-  if (!spelling) return undefined;
-  const {root, quality, tones, bass} = spelling;
-  const tone = QUALITIES[quality].semitones.indexOf(pitchClass(midi - noteNamed(root).chroma));
-  if (tone >= 0) return tones[tone];
-  return bass && noteNamed(bass).chroma === pitchClass(midi) ? bass : undefined;
+function soundsAs(pitches, voicedNotes) {
+  let voice = 0;
+  while (voice < pitches.length && pitches[voice].midi === voicedNotes[voice]) voice++;
+  return voice === pitches.length && voice === voicedNotes.length;
+}
+
+// Most chords come through an edit as they were, so each spelling keeps its last pitches.
+const lastPitches = new WeakMap();
+
+function spellVoicing(key, spelling, voicedNotes) {
+  const last = lastPitches.get(spelling);
+  if (last && soundsAs(last, voicedNotes)) return last;
+  const notes = notesOfChord(spelling);
+  const pitches = voicedNotes.map(midi =>
+    spelledPitch(midi, notes[midi % 12] ?? noteNamed(spellLoneNote(key, midi))),
+  );
+  lastPitches.set(spelling, pitches);
+  return pitches;
 }
 
 // A chromatic note that rises a semitone is the next note's leading tone: D C♯ D, not D D♭ D.
@@ -37,10 +61,9 @@ function spellMelody(key, melody, chords) {
     .sort(byStart)
     .map(({pitch, startBeat, durationBeats, velocity}, index, notes) => {
       while (under < chords.length && endBeat(chords[under]) <= startBeat) under++;
-      const name =
-        nameInChord(pitch, chords[under]?.spelling) ??
-        nameOutsideChord(key, pitch, notes[index + 1]?.pitch);
-      return {startBeat, durationBeats, velocity, pitches: [spelledPitch(pitch, name)]};
+      const inChord = chords[under] && notesOfChord(chords[under].spelling)[pitchClass(pitch)];
+      const note = inChord ?? noteNamed(nameOutsideChord(key, pitch, notes[index + 1]?.pitch));
+      return {startBeat, durationBeats, velocity, pitches: [spelledPitch(pitch, note)]};
     });
 }
 
@@ -48,7 +71,8 @@ function spellMelody(key, melody, chords) {
 //   {tonicName, mode, fifths, tempo, bars, totalBeats, chords, melody}
 //   an event  {startBeat, durationBeats, velocity, pitches: [{midi, step, alter, octave}]}
 // Chords and melody notes are both events. A chord's pitches ascend from the bass, and it also has
-// its `spelling` (see describeChord). Chords are in the project's order.
+// its `spelling` (see describeChord). Both are shared, so they must not be changed. Chords are in
+// the project's order.
 export function buildTimeline(project) {
   const chords = project.chords.map((chord, index) => {
     const {spelling} = describeChord(project, chord, project.chords[index + 1]);
@@ -56,14 +80,12 @@ export function buildTimeline(project) {
       startBeat: chord.startBeat,
       durationBeats: chord.durationBeats,
       velocity: CHORD_VELOCITY,
-      pitches: chord.voicedNotes.map(midi =>
-        spelledPitch(midi, nameInChord(midi, spelling) ?? spellLoneNote(project, midi)),
-      ),
+      pitches: spellVoicing(project, spelling, chord.voicedNotes),
       spelling,
     };
   });
   const melody = spellMelody(project, project.melody ?? [], chords);
-  const bars = barsNeeded([...chords, ...melody]);
+  const bars = barsNeeded(chords.concat(melody));
   const {mode, tempo} = project;
   return {
     ...spellKey(project),

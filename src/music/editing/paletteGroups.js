@@ -1,7 +1,9 @@
+import {createMemory} from '../memory.js';
 import {describeChord} from '../theory/describe.js';
+import {keyNumber} from '../theory/key.js';
 import {MODE_NAMES, MODES} from '../theory/modes.js';
 import {pitchClass} from '../theory/pitch.js';
-import {isSameChord, QUALITIES, QUALITY_NAMES} from '../theory/qualities.js';
+import {chordNumber, QUALITIES, QUALITY_NAMES} from '../theory/qualities.js';
 
 // The parallel major and minors lend their sevenths too; the other modes, triads alone.
 const SEVENTH_LENDERS = ['ionian', 'aeolian', 'harmonicMinor'];
@@ -15,22 +17,28 @@ const isStable = chord => QUALITIES[chord.quality].hasPerfectFifth;
 
 const entry = (key, chord, next) => ({...chord, ...describeChord(key, chord, next)});
 
+// The chords of some modes on C, each once, by rising root.
+function chordsOnC(modes, stack) {
+  const chords = modes.flatMap(mode => chordsOf({tonic: 0}, mode, stack));
+  const distinct = new Map(chords.map(chord => [chordNumber(chord), chord]));
+  return [...distinct.values()].sort((a, b) => a.root - b.root);
+}
+
+const LENT_TRIADS = chordsOnC(MODE_NAMES, 'triad').filter(isStable);
+const LENT_SEVENTHS = chordsOnC(SEVENTH_LENDERS, 'seventh');
+
 function borrowedChords(key) {
-  const fromTonic = (a, b) => pitchClass(a.root - key.tonic) - pitchClass(b.root - key.tonic);
-  const triads = MODE_NAMES.flatMap(mode => chordsOf(key, mode, 'triad')).filter(isStable);
-  const sevenths = SEVENTH_LENDERS.flatMap(mode => chordsOf(key, mode, 'seventh'));
   // Before itself, a chord resolves nowhere, so it reads as borrowed if it can.
   const borrowed = chords =>
     chords
-      .filter((chord, index) => chords.findIndex(other => isSameChord(other, chord)) === index)
+      .map(({root, quality}) => ({root: pitchClass(key.tonic + root), quality}))
       .map(chord => entry(key, chord, chord))
-      .filter(({tag}) => tag === 'borrowed')
-      .sort(fromTonic);
-  return [...borrowed(triads), ...borrowed(sevenths).filter(chord => chord.function !== 'T')];
+      .filter(({tag}) => tag === 'borrowed');
+  const sevenths = borrowed(LENT_SEVENTHS).filter(chord => chord.function !== 'T');
+  return [...borrowed(LENT_TRIADS), ...sevenths];
 }
 
-// [{name, chords}], each chord a {root, quality} with its description (see describeChord).
-export function paletteGroups(key) {
+function listGroups(key) {
   const triads = chordsOf(key, key.mode, 'triad');
   const dominantsAbove = (semitones, tag) =>
     triads
@@ -45,6 +53,12 @@ export function paletteGroups(key) {
     {name: 'tritoneSubs', chords: dominantsAbove(1, 'tritoneSub')},
   ];
 }
+
+const recall = createMemory(4);
+
+// [{name, chords}], each chord a {root, quality} with its description (see describeChord).
+// The result is shared, so it must not be changed.
+export const paletteGroups = key => recall(keyNumber(key), () => listGroups(key));
 
 export const chordsOnRoot = (key, root, next) =>
   QUALITY_NAMES.map(quality => entry(key, {root, quality}, next));

@@ -111,14 +111,16 @@ function resolvesDiminished(from, to) {
   return interval === 1 || (interval === FIFTH_DOWN && from.semitones !== 11);
 }
 
-function moveWeight(mode, from, to, chords) {
+// How well one chord of the vocabulary follows another, whatever the dials: about 1 for the
+// strongest moves, and 0 for those that break a rule or stay on the same harmony.
+export function moveWeight(mode, from, to) {
   if (from.target !== undefined) return resolution(from, to);
   if (from.triad === 'dim') return resolvesDiminished(from, to) ? plainMove(from, to) : 0;
   const interval = rise(from, to);
   // A loan must not come out as the dominant of the next chord, which is another colour.
   const mayPoint = from.colour === 'borrowed' && (interval === FIFTH_DOWN || interval === 11);
   if (mayPoint && chordRole(mode, from, to).tag !== from.tag) return 0;
-  if (to.target !== undefined) return moveToDominant(from, to, chords);
+  if (to.target !== undefined) return moveToDominant(from, to, vocabularyOf(mode));
   const hangs = from.quality === '7' && interval !== FIFTH_DOWN && to.function !== 'T';
   return plainMove(from, to) * (hangs ? UNRESOLVED_SEVENTH : 1);
 }
@@ -132,10 +134,8 @@ export function foreignMove(from, to) {
 
 const rows = {};
 
-// How well each chord of the vocabulary follows `from`, whatever the dials: about 1 for the
-// strongest moves, and 0 for those that break a rule or stay on the same harmony.
+// The moveWeight from one chord to each of the vocabulary.
 export function movesFrom(mode, from) {
-  const chords = vocabularyOf(mode);
   rows[mode] ??= [];
-  return (rows[mode][from.index] ??= chords.map(to => moveWeight(mode, from, to, chords)));
+  return (rows[mode][from.index] ??= vocabularyOf(mode).map(to => moveWeight(mode, from, to)));
 }

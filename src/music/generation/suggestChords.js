@@ -5,7 +5,7 @@ import {pitchClass} from '../theory/pitch.js';
 import {QUALITIES} from '../theory/qualities.js';
 import {endBeat} from '../time.js';
 import {coloursAt} from './colours.js';
-import {foreignMove, movesFrom} from './moves.js';
+import {foreignMove, moveWeight} from './moves.js';
 import {toneMask, triadOf, vocabularyOf} from './vocabulary.js';
 import {weighChords} from './weights.js';
 
@@ -53,7 +53,7 @@ function bestOver(readings, weigh) {
 }
 
 function moveBetween(mode, from, to) {
-  const weight = movesFrom(mode, from)[to.index];
+  const weight = moveWeight(mode, from, to);
   if (weight > 0) return weight;
   return from.family === to.family ? HOLDING : RULE_BREAKING;
 }

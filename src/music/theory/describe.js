@@ -1,10 +1,16 @@
 import {Note} from 'tonal';
 import {createMemory} from '../memory.js';
-import {spellKey} from './key.js';
-import {CHROMATIC_FIFTHS, degreeAt} from './modes.js';
+import {keyNumber, spellKey} from './key.js';
+import {CHROMATIC_FIFTHS, degreeAt, MODE_NAMES} from './modes.js';
 import {bassDegree} from './numerals.js';
 import {fifthsOfName, nameOfFifths, pitchClass, withAccidentalSigns} from './pitch.js';
-import {bassPitchClass, chordPitchClasses, QUALITIES} from './qualities.js';
+import {
+  bassPitchClass,
+  CHORD_COUNT,
+  chordNumber,
+  chordPitchClasses,
+  QUALITIES,
+} from './qualities.js';
 import {chordRole} from './roles.js';
 
 const accidentalCount = name => name.length - 1;
@@ -12,7 +18,10 @@ const accidentalCount = name => name.length - 1;
 const nameAbove = (name, fifths) => nameOfFifths(fifthsOfName(name) + fifths);
 
 function spellTones(tonicName, rootFifths, quality) {
-  const stackOn = root => QUALITIES[quality].fifths.map(tone => nameAbove(root, tone));
+  const stackOn = root => {
+    const fifths = fifthsOfName(root);
+    return QUALITIES[quality].fifths.map(tone => nameOfFifths(fifths + tone));
+  };
   const root = nameAbove(tonicName, rootFifths);
   if (accidentalCount(root) > 1) return stackOn(Note.simplify(root));
   const tones = stackOn(root);
@@ -26,9 +35,31 @@ export function spellLoneNote(key, pitch) {
   return accidentalCount(name) > 1 && !degreeAt(key.mode, semitones) ? Note.simplify(name) : name;
 }
 
+const RESOLUTIONS = 6;
+
+// Below RESOLUTIONS. Only the end, or a next chord a fifth or a semitone below, can change a role.
+function resolutionNumber(chord, next) {
+  if (!next) return 0;
+  const fall = pitchClass(chord.root - next.root);
+  if (fall !== 7 && fall !== 1) return 1;
+  return (fall === 7 ? 2 : 4) + (QUALITIES[next.quality].hasMinorThird ? 1 : 0);
+}
+
+const idOf = (setting, chord, resolution) =>
+  (setting * CHORD_COUNT + chordNumber(chord)) * RESOLUTIONS + resolution;
+
+const recallRole = createMemory(1000);
+
+// A role is the same on every tonic, so transposing works none out again.
+function roleOf({tonic, mode}, chord, next) {
+  const relative = ({root, quality}) => ({semitones: pitchClass(root - tonic), quality});
+  const inC = {root: pitchClass(chord.root - tonic), quality: chord.quality};
+  const id = idOf(MODE_NAMES.indexOf(mode), inC, resolutionNumber(chord, next));
+  return recallRole(id, () => chordRole(mode, relative(chord), next && relative(next)));
+}
+
 function describe(key, chord, next) {
-  const relative = ({root, quality}) => ({semitones: pitchClass(root - key.tonic), quality});
-  const role = chordRole(key.mode, relative(chord), next && relative(next));
+  const role = roleOf(key, chord, next);
   const tones = spellTones(spellKey(key).tonicName, role.rootFifths, chord.quality);
   const description = {
     romanNumeral: role.numeral,
@@ -49,13 +80,6 @@ function describe(key, chord, next) {
   return description;
 }
 
-// Only a next chord a fifth or a semitone below can change a role.
-function resolutionOf(chord, next) {
-  if (!next) return 'end';
-  const fall = pitchClass(chord.root - next.root);
-  return fall === 7 || fall === 1 ? `${fall}${QUALITIES[next.quality].hasMinorThird}` : '';
-}
-
 const recall = createMemory(1000);
 
 // What {root, quality, bass} means in a key, before `next` (if any):
@@ -64,7 +88,7 @@ const recall = createMemory(1000);
 //   spelling  {root: 'Bb', quality, bass: 'D' | null, tones: ['Bb', 'D', 'F']}
 // The result is shared, so it must not be changed.
 export function describeChord(key, chord, next) {
-  const id = `${key.tonic} ${key.spellFlats} ${key.mode} ${chord.root} ${chord.quality} ${chord.bass} ${resolutionOf(chord, next)}`;
+  const id = idOf(keyNumber(key), chord, resolutionNumber(chord, next));
   return recall(id, () => describe(key, chord, next));
 }
 

@@ -7,16 +7,19 @@ export const fifthsOfInterval = name => Interval.get(name).coord[0];
 const names = new Map();
 const notes = new Map();
 
+function keep(answers, question, answer) {
+  answers.set(question, answer);
+  return answer;
+}
+
 // -2 → 'Bb'
 export function nameOfFifths(fifths) {
-  if (!names.has(fifths)) names.set(fifths, Note.transposeFifths('C', fifths));
-  return names.get(fifths);
+  return names.get(fifths) ?? keep(names, fifths, Note.transposeFifths('C', fifths));
 }
 
 // 'Bb' → {letter: 'B', alt: -1, chroma: 10, coord: [fifths]}
 export function noteNamed(name) {
-  if (!notes.has(name)) notes.set(name, Note.get(name));
-  return notes.get(name);
+  return notes.get(name) ?? keep(notes, name, Note.get(name));
 }
 
 export const fifthsOfName = name => noteNamed(name).coord[0];
