@@ -28,9 +28,10 @@ function notesOfChord({tones, bass}) {
 }
 
 function soundsAs(pitches, voicedNotes) {
+  if (pitches.length !== voicedNotes.length) return false;
   let voice = 0;
   while (voice < pitches.length && pitches[voice].midi === voicedNotes[voice]) voice++;
-  return voice === pitches.length && voice === voicedNotes.length;
+  return voice === pitches.length;
 }
 
 // Most chords come through an edit as they were, so each spelling keeps its last pitches.

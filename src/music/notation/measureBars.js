@@ -11,13 +11,13 @@ const recallBar = createMemory(200);
 const SILENCE = {id: '', shapes: [], beats: [0], beams: [], above: 0, below: 0};
 const NO_SYMBOLS = [];
 
-function chordsBetween(chords, firstBar, endBar) {
+function eventsBetween(events, firstBar, endBar) {
   const from = firstBar * BEATS_PER_BAR;
   const to = endBar * BEATS_PER_BAR;
   const found = [];
-  for (let index = 0; index < chords.length && chords[index].startBeat < to; index++) {
-    const chord = chords[index];
-    if (chord.startBeat + chord.durationBeats > from) found.push(chord);
+  for (let index = 0; index < events.length && events[index].startBeat < to; index++) {
+    const event = events[index];
+    if (event.startBeat + event.durationBeats > from) found.push(event);
   }
   return found;
 }
@@ -53,14 +53,15 @@ export const measureBlankBar = () => measureBar([SILENCE, SILENCE]);
 // Bars that look alike have the same id and are worked out once.
 export function measureBars(timeline, symbolStyle, firstBar, endBar) {
   if (endBar <= firstBar) return [];
-  const {chords, melody} = timeline;
+  const {melody} = timeline;
   const shape = (events, clef) => shapeStaff(events, clef, timeline, {firstBar, endBar});
   // The bar before decides the first one's courtesy accidentals.
-  const near = chordsBetween(chords, firstBar - 1, endBar);
-  const {treble, bass} = divideBetweenStaves(near);
+  const near = events => eventsBetween(events, firstBar - 1, endBar);
+  const chords = near(timeline.chords);
+  const {treble, bass} = divideBetweenStaves(chords);
   const staves = [shape(treble, TREBLE), shape(bass, BASS)];
-  if (melody.length > 0) staves.unshift(shape(melody, TREBLE));
-  const symbols = symbolsByBar(near, symbolStyle, firstBar);
+  if (melody.length > 0) staves.unshift(shape(near(melody), TREBLE));
+  const symbols = symbolsByBar(chords, symbolStyle, firstBar);
   return staves[0].map((_, index) => {
     const voices = staves.map(staff => staff[index]);
     return measureBar(voices, symbols[index]);
