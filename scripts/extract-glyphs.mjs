@@ -38,16 +38,42 @@ const CODE_POINTS = {
 
 const readFont = file => opentype.parse(new Uint8Array(readFileSync(file)).buffer);
 
+// How far an outline may stray: an eighth of a point at the staff's largest scale.
+const TOLERANCE = 1;
+
+const offLine = ([x, y], [endX, endY]) =>
+  Math.abs(x * endY - y * endX) / (Math.hypot(endX, endY) || 1);
+
+// A cubic curve's three points, from its start, or fewer that draw nearly the same.
+function simplestCurve([first, second, end]) {
+  // A cubic curve strays at most three quarters of the way to its control points.
+  if (0.75 * Math.max(offLine(first, end), offLine(second, end)) <= TOLERANCE) return [end];
+  const axes = [0, 1];
+  const twist = axes.map(axis => end[axis] - 3 * second[axis] + 3 * first[axis]);
+  if ((Math.hypot(...twist) * Math.sqrt(3)) / 36 > TOLERANCE) return [first, second, end];
+  return [axes.map(axis => Math.round((3 * (first[axis] + second[axis]) - end[axis]) / 4)), end];
+}
+
+function writeStroke(points) {
+  if (points.length > 1) return (points.length === 2 ? 'q' : 'c') + points.flat().join(' ');
+  const [[x, y]] = points;
+  if (x === 0) return y === 0 ? '' : `v${y}`;
+  return y === 0 ? `h${x}` : `l${x} ${y}`;
+}
+
 // Relative commands only, so that one move in front puts the glyph anywhere. Contours are left
-// open: filling closes them.
+// open: filling closes them. Every copy is parsed when it is painted, so shorter is quicker.
 function relativeOutline(commands) {
   let pen = [0, 0];
   let outline = '';
+  const fromPen = (x, y) => [Math.round(x) - pen[0], Math.round(y) - pen[1]];
   for (const {type, x1, y1, x2, y2, x, y} of commands) {
     if (type === 'Z') continue;
-    const points = (type === 'C' ? [x1, y1, x2, y2, x, y] : [x, y]).map(Math.round);
-    outline += type.toLowerCase() + points.map((value, index) => value - pen[index % 2]).join(' ');
-    pen = points.slice(-2);
+    const end = fromPen(x, y);
+    if (type === 'M') outline += `m${end.join(' ')}`;
+    else if (type === 'L') outline += writeStroke([end]);
+    else outline += writeStroke(simplestCurve([fromPen(x1, y1), fromPen(x2, y2), end]));
+    pen = [Math.round(x), Math.round(y)];
   }
   return outline.replaceAll(' -', '-');
 }
