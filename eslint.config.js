@@ -59,6 +59,8 @@ const iteratorHelper =
   'MemberExpression[property.name=/^(map|filter|reduce|some|every|find|forEach|flatMap|take|drop|toArray)$/]' +
   '[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
   ':not([object.callee.object.name="Object"])';
+const looseSpace =
+  'JSXText[value=/^ +$/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=/^ +$/]';
 const networkImports = {group: ['expo/fetch', 'expo-file-system/legacy'], message: OFFLINE};
 const TESTS = ['**/*.test.js'];
 
@@ -90,6 +92,7 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {selector: iteratorHelper, message: HERMES},
+        {selector: looseSpace, message: 'On a device, even a space must be inside a Text.'},
         {selector: 'Literal[value=/^(https?|wss?):/]', message: OFFLINE},
       ],
     },

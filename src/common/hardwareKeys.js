@@ -1,6 +1,5 @@
 import {requireOptionalNativeModule} from 'expo';
-import {KeyCodeMapping} from 'expo-key-event/build/constants/KeyCodeMapping';
-import {BackHandler, TextInput} from 'react-native';
+import {BackHandler, Platform, TextInput} from 'react-native';
 
 // expo-key-event's own hooks throw in Expo Go, and the first to unmount deafens the rest. Its
 // native module hears through one hidden view, for as long as that view holds the focus.
@@ -9,6 +8,11 @@ const native = requireOptionalNativeModule('ExpoKeyEvent');
 const FIELD_CHECK_MS = 250;
 const ESCAPE_ECHO_MS = 500;
 const CONTROL_TO_LETTER = 96;
+// HID usages on iOS, and KeyEvent codes on Android.
+const KEYS_BY_CODE = Platform.select({
+  ios: {28: 'y', 29: 'z', 41: 'Escape', 44: ' '},
+  android: {53: 'y', 54: 'z', 62: ' ', 111: 'Escape'},
+});
 
 const listeners = new Set();
 let disconnect = null;
@@ -19,9 +23,7 @@ function keyOf({key, character, ctrlKey}) {
   const typed = character?.length === 1 ? character.charCodeAt(0) : 0;
   const letter = String.fromCharCode(ctrlKey && typed < 32 ? typed + CONTROL_TO_LETTER : typed);
   if (/[a-z]/i.test(letter)) return letter;
-  const code = KeyCodeMapping[key] ?? 'Unidentified';
-  if (code === 'Space') return ' ';
-  return code.startsWith('Key') ? code.slice(-1).toLowerCase() : code;
+  return KEYS_BY_CODE[key] ?? 'Unidentified';
 }
 
 // The module consumes no key, and some Android devices follow an unconsumed Escape with Back.

@@ -1,4 +1,4 @@
-import {useSyncExternalStore} from 'react';
+import {useLayoutEffect, useSyncExternalStore} from 'react';
 import {afterPaint} from './afterPaint';
 
 const listeners = new Set();
@@ -15,6 +15,14 @@ function subscribe(listener) {
 }
 
 export const useIsBusy = () => useSyncExternalStore(subscribe, () => running > 0);
+
+export function useProgressWhile(isWaiting) {
+  useLayoutEffect(() => {
+    if (!isWaiting) return undefined;
+    count(1);
+    return () => count(-1);
+  }, [isWaiting]);
+}
 
 // For an action that can hold the screen for longer than a tap should wait, such as opening a page.
 // The progress bar is painted first, and goes in the frame that shows the result.

@@ -5,8 +5,9 @@ function createLock() {
   const holdStill = event => isLocked && event.cancelable && event.preventDefault();
   return {
     ref(element) {
-      element?.addEventListener('touchmove', holdStill, {passive: false});
-      element?.addEventListener('contextmenu', holdStill);
+      for (const type of ['touchmove', 'touchend', 'contextmenu']) {
+        element?.addEventListener(type, holdStill, {passive: false});
+      }
     },
     lock() {
       isLocked = true;
@@ -17,5 +18,6 @@ function createLock() {
   };
 }
 
-// Stops the browser from scrolling, or opening its menu, under a drag that starts inside the view given `ref`.
+// Stops the browser from scrolling, opening its menu or acting out a mouse, for a touch that starts
+// inside the view given `ref`.
 export const useScrollLock = () => useState(createLock)[0];

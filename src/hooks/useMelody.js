@@ -1,5 +1,5 @@
 import {router} from 'expo-router';
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useTranslation} from '~/common/i18n';
 import {keyName} from '~/common/keyName';
@@ -23,7 +23,9 @@ export function useMelody(tune, edit) {
   const {id, melody, keyChosen, tempo, chordsPerBar, voicing, brightness, tension} = tune;
   const canUndo = useSelector(state => selectCanUndo(state, id));
   const canRedo = useSelector(state => selectCanRedo(state, id));
-  const playback = usePlayback(useMemo(() => buildTimeline(tune), [tune]));
+  // Only the sound needs the timeline, so a new note is drawn first.
+  const heard = useDeferredValue(tune);
+  const playback = usePlayback(useMemo(() => buildTimeline(heard), [heard]));
 
   const [tuneNumber, setTuneNumber] = useState(0);
   const importing = useImport(fields => {

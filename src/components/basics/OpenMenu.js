@@ -2,6 +2,7 @@ import {Component, createContext, use, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Menu, MenuOptions, MenuTrigger, renderers} from 'react-native-popup-menu';
 import styled from 'styled-components/native';
+import {useProgressWhile} from '~/common/progress';
 import {colors, radii, shadows, sizes, space} from '~/common/theme';
 import {useKeyDown} from '~/common/useKeyDown';
 import {useScreenSize} from '~/common/useScreenSize';
@@ -67,6 +68,7 @@ class Card extends Component {
 
 function Items({label, items, onClose}) {
   const isPlaced = use(IsPlaced);
+  useProgressWhile(!isPlaced);
   const list = useRef(null);
   useEffect(() => moveFocus(list.current), []);
   if (!isPlaced) return null;

@@ -2,9 +2,9 @@ import {memo, useCallback} from 'react';
 import styled from 'styled-components/native';
 import {useTranslation} from '~/common/i18n';
 import {OverflowMenu} from '../basics/OverflowMenu';
+import {SlidingView} from '../basics/SlidingView';
 import {ChordTile} from '../tile/ChordTile';
 import {TILE_GAP, tileHeight} from './laneLayout';
-import {SlidingView} from './SlidingView';
 
 const PLACE = {position: 'absolute', bottom: 0};
 const MAKING_ROOM = {transitionProperty: 'transform', transitionDuration: '140ms'};

@@ -1,43 +1,29 @@
 import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {Platform} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import {Note} from 'tonal';
 import {useTranslation} from '~/common/i18n';
 import {colors, radii, space} from '~/common/theme';
 import {useScrollLock} from '~/common/useScrollLock';
 import {Fill} from '~/components/basics/Layout';
+import {Slots} from '~/components/basics/Slots';
 import {Caption, Symbols} from '~/components/basics/Text';
 import {SIXTEENTH} from '~/music/limits';
 import {spellLoneNote} from '~/music/theory/describe';
 import {withAccidentalSigns} from '~/music/theory/pitch';
-import {BarNumbers, Keys} from './Edges';
-import {
-  BAR_WIDTH,
-  boxOf,
-  KEYS_WIDTH,
-  OCTAVE_HEIGHT,
-  PITCHES,
-  RULER_HEIGHT,
-  viewInside,
-} from './geometry';
-import {Grid} from './Grid';
+import {boxOf, RULER_HEIGHT, viewInside} from './geometry';
 import {Notes} from './Notes';
 import {useNoteEditing} from './useNoteEditing';
 import {useRollCursor} from './useRollCursor';
 import {useRollGestures} from './useRollGestures';
 import {useRollScroll} from './useRollScroll';
 import {useWheel} from './useWheel';
+import {Windows} from './Windows';
 
 function namePitches(key) {
   const name = pitch => Note.enharmonic(Note.fromMidi(pitch), spellLoneNote(key, pitch));
   return Object.fromEntries(PITCHES.map(pitch => [pitch, withAccidentalSigns(name(pitch))]));
-}
-
-function shift(x, y) {
-  'worklet';
-  return {transform: [{translateX: -x}, {translateY: -y}]};
 }
 
 const boxOfCell = ({pitch, beat}) => boxOf({pitch, startBeat: beat, durationBeats: SIXTEENTH});
@@ -76,39 +62,22 @@ function Roll(props) {
   const surface = useRef(null);
   useWheel(surface, scroll.moveBy);
 
-  const {x, y} = scroll;
-  const across = useAnimatedStyle(() => shift(x.get(), 0));
-  const down = useAnimatedStyle(() => shift(0, y.get()));
-  const both = useAnimatedStyle(() => shift(x.get(), y.get()));
-  const repeating = useAnimatedStyle(() => shift(x.get() % BAR_WIDTH, y.get() % OCTAVE_HEIGHT));
+  const notes = (
+    <>
+      <Notes notes={editing.notes} draft={editing.draft} pitchNames={pitchNames} />
+      {cursor.cell && <Cursor style={boxOfCell(cursor.cell)} />}
+    </>
+  );
 
   return (
-    <>
+    <Slots notes={notes}>
       <GestureDetector gesture={gesture}>
         <Fill ref={surface} testID="piano-roll" collapsable={false} {...cursor.viewProps}>
-          <Window style={{left: KEYS_WIDTH, width: view.width, height: RULER_HEIGHT}}>
-            <Layer style={across}>
-              <BarNumbers bars={bars} />
-            </Layer>
-          </Window>
-          <Window style={{top: RULER_HEIGHT, width: KEYS_WIDTH, height: view.height}}>
-            <Layer style={down}>
-              <Keys pitchNames={pitchNames} />
-            </Layer>
-          </Window>
-          <GridWindow style={view}>
-            <Layer style={repeating}>
-              <Grid viewWidth={view.width} viewHeight={view.height} tonic={tonic} mode={mode} />
-            </Layer>
-            <Layer style={both}>
-              <Notes notes={editing.notes} draft={editing.draft} pitchNames={pitchNames} />
-              {cursor.cell && <Cursor style={boxOfCell(cursor.cell)} />}
-            </Layer>
-          </GridWindow>
+          <Windows x={scroll.x} y={scroll.y} {...view} {...{bars, tonic, mode, pitchNames}} />
         </Fill>
       </GestureDetector>
       {cursor.cell && <CursorStatus description={cursor.description} />}
-    </>
+    </Slots>
   );
 }
 
@@ -127,23 +96,6 @@ const Frame = styled.View`
   overflow: hidden;
   border-radius: ${radii.control}px;
   background-color: ${colors.field};
-`;
-
-// Touches go to the surface, whose children may come and go under the finger.
-const Window = styled.View.attrs({'aria-hidden': true})`
-  position: absolute;
-  overflow: hidden;
-  pointer-events: none;
-`;
-
-const GridWindow = styled(Window)`
-  left: ${KEYS_WIDTH}px;
-  top: ${RULER_HEIGHT}px;
-  background-color: ${colors.page};
-`;
-
-const Layer = styled(Animated.View)`
-  position: absolute;
 `;
 
 const Cursor = styled.View`

@@ -1,5 +1,6 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {Gesture, PointerType} from 'react-native-gesture-handler';
+import {useStableActions} from '~/common/useLatestCallback';
 import {noteAt} from '~/music/editing/melodyEdits';
 import {SIXTEENTH} from '~/music/limits';
 import {locate} from './geometry';
@@ -13,7 +14,7 @@ const HOLD_MS = 400;
 //   hold, then drag        draws a note and sets its length (a mouse need not hold)
 //   any other drag         scrolls
 // A touch that stops a glide never edits.
-function rollGestures({melody, onSound}, {view, scroll, editing}, touch) {
+function touchHandlers({melody, onSound}, {view, scroll, editing}, touch) {
   function land(event) {
     const wasGliding = scroll.halt();
     const cell = locate(event, scroll.position(), view);
@@ -62,12 +63,14 @@ function rollGestures({melody, onSound}, {view, scroll, editing}, touch) {
     if (touch.cell.zone === 'keys') onSound(touch.cell.pitch);
   }
 
+  return {land, startDrag, hold: () => grab(true), follow, release, tap};
+}
+
+function rollGesture({land, startDrag, hold, follow, release, tap}) {
   const pan = () => Gesture.Pan().runOnJS(true).maxPointers(1).onUpdate(follow).onEnd(release);
   return Gesture.Race(
     pan().withTestId('roll-drag').minDistance(SLOP).onBegin(land).onStart(startDrag),
-    pan()
-      .activateAfterLongPress(HOLD_MS)
-      .onStart(() => grab(true)),
+    pan().activateAfterLongPress(HOLD_MS).onStart(hold),
     Gesture.Tap().withTestId('roll-tap').runOnJS(true).maxDistance(SLOP).onStart(tap),
   );
 }
@@ -75,5 +78,6 @@ function rollGestures({melody, onSound}, {view, scroll, editing}, touch) {
 export function useRollGestures(props, roll) {
   // The touch in progress, which outlasts the renders that it causes.
   const [touch] = useState({});
-  return rollGestures(props, roll, touch);
+  const handlers = useStableActions(touchHandlers(props, roll, touch));
+  return useMemo(() => rollGesture(handlers), [handlers]);
 }

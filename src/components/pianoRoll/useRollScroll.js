@@ -1,4 +1,4 @@
-import {useEffectEvent, useLayoutEffect, useRef} from 'react';
+import {useEffectEvent, useLayoutEffect, useRef, useState} from 'react';
 import {Easing, useSharedValue, withTiming} from 'react-native-reanimated';
 import {keepInGrid, openingScroll} from './geometry';
 
@@ -11,7 +11,8 @@ const SETTLED = 12;
 // The roll scrolls itself: scroll views go one way at a time, and would compete for its drags.
 // It goes to the tune's opening at first, and whenever `tuneNumber` changes.
 export function useRollScroll({melody, bars, tuneNumber}, view) {
-  const opening = keepInGrid(openingScroll(melody, view), view, bars);
+  const findOpening = () => keepInGrid(openingScroll(melody, view), view, bars);
+  const [opening] = useState(findOpening);
   const x = useSharedValue(opening.x);
   const y = useSharedValue(opening.y);
   const goal = useRef(opening);
@@ -40,7 +41,7 @@ export function useRollScroll({melody, bars, tuneNumber}, view) {
     return wasGliding;
   }
 
-  const showOpening = useEffectEvent(() => moveTo(opening));
+  const showOpening = useEffectEvent(() => moveTo(findOpening()));
   const stayInGrid = useEffectEvent(() => moveTo(goal.current));
   useLayoutEffect(() => showOpening(), [tuneNumber]);
   useLayoutEffect(() => stayInGrid(), [bars, view.width, view.height]);

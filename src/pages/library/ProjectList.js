@@ -41,7 +41,7 @@ export function ProjectList({rows, actions}) {
       renderItem={renderRow}
       getItemLayout={(data, index) => ({length: height, offset: height * index, index})}
       initialNumToRender={14}
-      windowSize={7}
+      windowSize={3}
     />
   );
 }

@@ -1,18 +1,32 @@
-import styled from 'styled-components/native';
+import {StyleSheet} from 'react-native';
 import {useTranslation} from '~/common/i18n';
 import {useIsBusy} from '~/common/progress';
 import {colors} from '~/common/theme';
+import {SlidingView} from '~/components/basics/SlidingView';
 
+// It grows by a transition, which runs on while the work holds everything else up.
 export function ProgressBar({top}) {
   const {t} = useTranslation();
-  return useIsBusy() && <Bar role="progressbar" aria-label={t('basics.loading')} style={{top}} />;
+  const isBusy = useIsBusy();
+  const announced = isBusy && {role: 'progressbar', 'aria-label': t('basics.loading')};
+  return <SlidingView {...announced} style={[styles.bar, {top}, isBusy && styles.growing]} />;
 }
 
-const Bar = styled.View`
-  position: absolute;
-  left: 0;
-  width: 60%;
-  height: 4px;
-  border-radius: 2px;
-  background-color: ${colors.primary};
-`;
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    width: '100%',
+    height: 4,
+    opacity: 0,
+    backgroundColor: colors.primary,
+    transformOrigin: 'left',
+    transform: [{scaleX: 0.1}],
+    pointerEvents: 'none',
+  },
+  growing: {
+    opacity: 1,
+    transform: [{scaleX: 0.9}],
+    transitionProperty: 'transform',
+    transitionDuration: '1500ms',
+  },
+});
