@@ -64,6 +64,19 @@ test('a sheet opens again after a swipe, a tap beside it, and a tap above it', a
   }
 });
 
+test('a sheet stays in sight when its room shrinks, as under a keyboard', async ({page}) => {
+  await openSong(page);
+  await button(page, 'Export').tap();
+  await expect(radio(page, /MIDI/)).toBeInViewport();
+  for (const height of [300, 820]) {
+    await page.setViewportSize({width: 1180, height});
+    const bottom = async () =>
+      (await sheet(page).evaluate(body => body.getBoundingClientRect())).bottom;
+    await expect.poll(bottom).toBeCloseTo(height, 0);
+    await expect(page.getByTestId('export-confirm')).toBeInViewport({ratio: 1});
+  }
+});
+
 test('the keyboard works a sheet, and gets its place back', async ({page}) => {
   await openSong(page);
   await button(page, /^Key:/).press('Enter');

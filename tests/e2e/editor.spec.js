@@ -233,6 +233,17 @@ test('the chord in the Palette stays in sight while the music plays on', async (
   expect(await page.getByTestId('chord-lane').evaluate(lane => lane.scrollLeft)).toBe(0);
 });
 
+test('a chord added to a long piece comes into sight, in the lane and on the staff', async ({
+  page,
+}) => {
+  await openSong(page, {chords: plainChords(60)});
+  await button(page, 'Add chord').tap();
+  await pickChord(page, 'A7');
+  await confirmPalette(page, 'Add');
+  await expect(tiles(page).getByText('A7')).toBeInViewport();
+  await expect(page.getByTestId('staff').getByText('A7')).toBeInViewport();
+});
+
 test('a link to a missing project leads to the Library', async ({page}) => {
   for (const link of [
     '/editor?id=gone',

@@ -23,6 +23,7 @@ test('Spanish applies at once, on every page', async ({page}) => {
   await expect(heading(page, 'Ajustes')).toBeVisible();
   await button(page, 'Atrás').tap();
   await expect(heading(page, 'Biblioteca')).toBeVisible();
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(heading(page, 'Biblioteca')).toBeVisible();
 });

@@ -54,6 +54,11 @@ describe.each(EVERY_KIND_OF_FILE)('in %s', file => {
     expect(await bansOn(code, file)).toContain('Hermes');
   });
 
+  test.each(["<Row>{' '}<Icon /></Row>;", '<Row><Icon /> <Icon /></Row>;'])(
+    'a loose space is banned: %s',
+    async code => expect(await bansOn(code, file)).toContain('inside a Text'),
+  );
+
   test('ordinary code passes', async () => {
     expect(await bansOn('Object.values(notes).map(pitchOf).sort();', file)).toBe('');
   });

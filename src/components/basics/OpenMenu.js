@@ -73,7 +73,7 @@ function Items({label, items, onClose}) {
   useEffect(() => moveFocus(list.current), []);
   if (!isPlaced) return null;
   return (
-    <List ref={list} role="menu" aria-label={label} tabIndex={-1}>
+    <List ref={list} role="menu" aria-label={label} tabIndex={-1} collapsable={false}>
       {items.map(({label: text, icon, onSelect, disabled, danger}) => (
         <Item
           key={text}

@@ -10,12 +10,20 @@ import {SHEET_MOTION} from './sheetMotion';
 import {Slot} from './Slots';
 
 // The scrim and the paper around the `sheet` slot. While closed, they wait off the screen.
-export const SheetFrame = memo(function SheetFrame({isOpen, maxWidth, snapPoints, onClose}) {
+export const SheetFrame = memo(function SheetFrame({
+  isOpen,
+  maxWidth,
+  snapPoints,
+  onRoom,
+  onClose,
+}) {
   const {layer, risen, lowered} = SHEET_MOTION;
   return (
     <View style={[StyleSheet.absoluteFill, layer, !isOpen && OFF_SCREEN]} aria-hidden={!isOpen}>
       <Scrim onPress={onClose}>
-        <Lane style={maxWidth ? [risen, {maxWidth}] : lowered}>
+        <Lane
+          style={maxWidth ? [risen, {maxWidth}] : lowered}
+          onLayout={event => onRoom(event.nativeEvent.layout.height)}>
           <Slider snapPoints={snapPoints} onClose={onClose} />
         </Lane>
       </Scrim>
@@ -51,7 +59,8 @@ const Slider = memo(function Slider({snapPoints, onClose}) {
 });
 
 // The stock background and handle announce themselves as sliders, in English.
-const Paper = ({style}) => <White style={style} />;
+// The paper overhangs, since on iOS the content grows more slowly than the sheet rises.
+const Paper = ({style}) => <White style={[style, {bottom: -200}]} />;
 // A browser moves a touch to the nearest thing that takes focus, which would be the sheet's body.
 const Handle = () => (
   <View tabIndex={-1}>

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import {space} from '~/common/theme';
 import {useLatestCallback} from '~/common/useLatestCallback';
 import {useScreenSize} from '~/common/useScreenSize';
 import {coveredProps, useModalFocus} from './focus';
@@ -25,12 +26,15 @@ export function SheetHost({children}) {
   const lingering = useDeferredValue(wanted);
   const sheet = wanted ?? lingering;
   const screen = useScreenSize();
-  const {bottom} = useSafeAreaInsets();
+  const {top, bottom} = useSafeAreaInsets();
+  // The keyboard takes from this. BottomSheet ignores a move to the very top, so a gap is left.
+  const [room, setRoom] = useState(screen.height);
+  const tallest = Math.max(RESTING_HEIGHT, room - top - space.tight);
 
   // About half of a sheet's height is text.
   const growth = (1 + screen.textScale) / 2;
   const height = sheet
-    ? Math.min(sheet.height * growth + bottom, screen.height - sheet.clearTop)
+    ? Math.min(sheet.height * growth + bottom, screen.height - sheet.clearTop, tallest)
     : RESTING_HEIGHT;
   const snapPoints = useSharedValue([height]);
   useLayoutEffect(() => snapPoints.set([height]), [height, snapPoints]);
@@ -43,7 +47,12 @@ export function SheetHost({children}) {
         {children}
       </View>
       <Slots sheet={sheet && <Focused key={sheet.id} sheet={sheet} />}>
-        <SheetFrame {...{isOpen, snapPoints}} maxWidth={sheet?.maxWidth} onClose={close} />
+        <SheetFrame
+          {...{isOpen, snapPoints}}
+          maxWidth={sheet?.maxWidth}
+          onRoom={setRoom}
+          onClose={close}
+        />
       </Slots>
     </ShowSheet>
   );

@@ -28,5 +28,5 @@ export function useModalFocus(onClose) {
     });
     return () => subscription.remove();
   }, []);
-  return {onAccessibilityEscape: onClose};
+  return {accessibilityViewIsModal: true, onAccessibilityEscape: onClose};
 }

@@ -11,7 +11,7 @@ export function moveFocus(element) {
   cancelMove = afterPaint(() => element?.focus({preventScroll: true}));
 }
 
-export const focusField = moveFocus;
+export const focusField = field => moveFocus(field);
 
 // The sheet's `aria-modal` covers the page. `inert` would have the browser style all of it again.
 export const coveredProps = () => null;

@@ -12,7 +12,7 @@ import {Caption, Symbols} from '~/components/basics/Text';
 import {SIXTEENTH} from '~/music/limits';
 import {spellLoneNote} from '~/music/theory/describe';
 import {withAccidentalSigns} from '~/music/theory/pitch';
-import {boxOf, RULER_HEIGHT, viewInside} from './geometry';
+import {boxOf, PITCHES, RULER_HEIGHT, viewInside} from './geometry';
 import {Notes} from './Notes';
 import {useNoteEditing} from './useNoteEditing';
 import {useRollCursor} from './useRollCursor';

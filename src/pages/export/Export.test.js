@@ -31,7 +31,7 @@ async function openSheet() {
   );
   act(() => router.push('/editor?id=song'));
   act(() => router.push('/export?id=song'));
-  await screen.findByTestId('export-confirm');
+  await screen.findByLabelText('File name');
   return {storage, store};
 }
 

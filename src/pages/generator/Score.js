@@ -12,15 +12,11 @@ export const Score = memo(function Score({candidate: {score, parts}}) {
   const {t} = useTranslation();
   return (
     <Frame>
-      <Total testID="score">
-        {t('generator.score')} {Math.round(score * 100)}
-      </Total>
+      <Total testID="score">{`${t('generator.score')} ${Math.round(score * 100)}`}</Total>
       <Parts>
         {PARTS.map(name => (
           <Part key={name}>
-            <Caption>
-              {t(`generator.parts.${name}`)} {Math.round(parts[name] * 100)}
-            </Caption>
+            <Caption>{`${t(`generator.parts.${name}`)} ${Math.round(parts[name] * 100)}`}</Caption>
             <Meter percent={parts[name] * 100} height={4} />
           </Part>
         ))}

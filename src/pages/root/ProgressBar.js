@@ -21,12 +21,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
     transformOrigin: 'left',
     transform: [{scaleX: 0.1}],
+    // On a device, a transition starts from this style only if this style has one too.
+    transitionProperty: 'transform',
+    transitionDuration: '1ms',
     pointerEvents: 'none',
   },
   growing: {
     opacity: 1,
     transform: [{scaleX: 0.9}],
-    transitionProperty: 'transform',
     transitionDuration: '1500ms',
   },
 });

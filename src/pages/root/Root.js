@@ -1,5 +1,6 @@
 import {Stack} from 'expo-router';
 import {StatusBar} from 'expo-status-bar';
+import {Platform} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {MenuProvider} from 'react-native-popup-menu';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -23,6 +24,9 @@ const SHEET = {
   contentStyle: {backgroundColor: 'transparent'},
 };
 
+// On Android, gestures pass through a view that has no colour at all.
+const MENU_BACKDROP = Platform.select({android: {opacity: 1, backgroundColor: '#00000001'}});
+
 const guarded = ({children}) => <CrashGuard>{children}</CrashGuard>;
 
 export function Root() {
@@ -42,7 +46,7 @@ function App() {
     <GestureHandlerRootView>
       <StatusBar style="dark" />
       <SheetHost>
-        <MenuProvider backHandler customStyles={{safeArea}}>
+        <MenuProvider backHandler customStyles={{safeArea, backdrop: MENU_BACKDROP}}>
           <Screen lang={language} style={{paddingTop: top}}>
             <SaveBanner />
             <Stack screenOptions={SCREENS} screenLayout={guarded}>
