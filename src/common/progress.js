@@ -35,3 +35,12 @@ export function withProgress(action) {
     });
   };
 }
+
+const warmed = new Set();
+
+// For an action that is slow only the first time, when its code and styles are compiled.
+export function withProgressAtFirst(name, action) {
+  if (warmed.has(name)) return action;
+  warmed.add(name);
+  return withProgress(action);
+}

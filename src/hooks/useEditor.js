@@ -2,7 +2,7 @@ import {router} from 'expo-router';
 import {startTransition, useMemo, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useTranslation} from '~/common/i18n';
-import {withProgress} from '~/common/progress';
+import {withProgress, withProgressAtFirst} from '~/common/progress';
 import {showToast} from '~/common/toast';
 import {useStableActions} from '~/common/useLatestCallback';
 import {
@@ -48,8 +48,9 @@ export function useEditor(project) {
     setSheet(null);
     setSpotlight({index});
   };
+  const open = (name, index) => withProgressAtFirst(name, setSheet)({name, index});
   const openAt = (name, index) => {
-    setSheet({name, index});
+    open(name, index);
     // A new chord is chosen with the last one in sight. The sheet does not wait for that.
     startTransition(() => setSpotlight({index: Math.min(index, chords.length - 1)}));
   };
@@ -78,8 +79,8 @@ export function useEditor(project) {
     changeVoicing: voicing => edit({voicing}),
     undo: () => dispatch(undo(id)),
     redo: () => dispatch(redo(id)),
-    openSetup: () => setSheet({name: 'setup'}),
-    askName: () => setSheet({name: 'rename'}),
+    openSetup: () => open('setup'),
+    askName: withProgress(() => setSheet({name: 'rename'})),
     rename(name) {
       dispatch(renameProject(id, name));
       setSheet(null);

@@ -1,5 +1,5 @@
 import {plainChords} from '../fixtures/projects';
-import {button, expectTiles, openSong, radio, tiles} from './chordPages';
+import {button, chooseFromMenu, expectTiles, openSong, radio, tiles} from './chordPages';
 import {expect, test} from './fixtures';
 import {centreOf, drag, touchDown} from './touch';
 
@@ -62,6 +62,24 @@ test('a sheet opens again after a swipe, a tap beside it, and a tap above it', a
     await close();
     await expect(sheet(page)).toBeHidden();
   }
+});
+
+test('scrolling a chord into view leaves the sheet below the lane', async ({page}) => {
+  await openSong(page);
+  await tiles(page).first().tap();
+  await radio(page, 'Bass E').evaluate(chip => chip.scrollIntoView());
+  await expectSheetUp(page);
+});
+
+test('a menu gives the focus back, with a ring only for the keyboard', async ({page}) => {
+  await openSong(page);
+  await chooseFromMenu(page, 0, 'Move right');
+  await expect(button(page, 'Options for C')).toBeFocused();
+  await expect(page.locator(':focus-visible')).toHaveCount(0);
+  await button(page, 'Options for F').press('Enter');
+  await expect(page.getByRole('menu')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.locator(':focus-visible')).toHaveAccessibleName('Options for F');
 });
 
 test('a sheet stays in sight when its room shrinks, as under a keyboard', async ({page}) => {

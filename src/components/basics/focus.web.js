@@ -4,11 +4,14 @@ import {afterPaint} from '~/common/afterPaint';
 const TABBABLE = 'input, button:enabled, [tabindex="0"]';
 
 let cancelMove;
+let usesKeys = false;
+window.addEventListener('keydown', () => (usesKeys = true), true);
+window.addEventListener('pointerdown', () => (usesKeys = false), true);
 
 // Focusing lays the page out, which costs least just after a frame has done so.
 export function moveFocus(element) {
   cancelMove?.();
-  cancelMove = afterPaint(() => element?.focus({preventScroll: true}));
+  cancelMove = afterPaint(() => element?.focus({preventScroll: true, focusVisible: usesKeys}));
 }
 
 export const focusField = field => moveFocus(field);

@@ -15,6 +15,7 @@ import {layOutLane, shiftDuringDrag, TILE_GAP, tileHeight} from './laneLayout';
 import {LaneTile} from './LaneTile';
 import {LiftedTile} from './LiftedTile';
 import {MelodyStrip, STRIP_HEIGHT} from './MelodyStrip';
+import {useLaneMusic} from './useLaneMusic';
 import {useLaneScroll} from './useLaneScroll';
 import {useTileDrag} from './useTileDrag';
 
@@ -23,7 +24,8 @@ export const useLaneHeight = project =>
 
 // `onPress` and `menuItemsOf` take a chord's id. A new `spotlight` ({index}) is scrolled into sight.
 export function ChordLane(props) {
-  const {project, timeline, symbolStyle, selectedIndex, soundingIndex, spotlight} = props;
+  const {project, timeline} = useLaneMusic(props);
+  const {symbolStyle, selectedIndex, soundingIndex, spotlight} = props;
   const {onPress, onMove, onAdd, menuItemsOf} = props;
   const {chords, melody} = project;
   const {t} = useTranslation();

@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
     opacity: 0,
     backgroundColor: colors.primary,
     transformOrigin: 'left',
-    transform: [{scaleX: 0.1}],
+    transform: [{scaleX: 0.04}],
     // On a device, a transition starts from this style only if this style has one too.
     transitionProperty: 'transform',
     transitionDuration: '1ms',
@@ -30,5 +30,6 @@ const styles = StyleSheet.create({
     opacity: 1,
     transform: [{scaleX: 0.9}],
     transitionDuration: '1500ms',
+    transitionTimingFunction: 'ease-out',
   },
 });
