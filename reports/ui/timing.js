@@ -12,10 +12,10 @@ export async function slowDown(page) {
   await session.send('Emulation.setCPUThrottlingRate', {rate: 4});
 }
 
-// Runs in the page. Times from the finger lifting to the paint of the first frame in which
+// Runs in the page. Times from the next such event to the paint of the first frame in which
 // `selector` has changed, gone, or come into sight, and likewise for a first answer before it: a
 // progress bar, or a sheet whose content is still to come.
-function watch(selector) {
+function watch([selector, eventType]) {
   const inSight = query =>
     [...document.querySelectorAll(query)].filter(element => {
       const {top, left, right} = element.getBoundingClientRect();
@@ -50,7 +50,7 @@ function watch(selector) {
   }
 
   window.tapTimes = new Promise(resolve => {
-    addEventListener('pointerup', event => resolve(follow(event)), {capture: true, once: true});
+    addEventListener(eventType, event => resolve(follow(event)), {capture: true, once: true});
   });
 }
 
@@ -94,15 +94,18 @@ export function stopwatch(page, title) {
   const add = (name, result, answer = result) =>
     times.set(name, [...(times.get(name) ?? []), {result, answer}]);
 
-  // `touch` puts a finger down, and gives it.
-  async function gesture(name, touch, selector) {
-    await page.evaluate(watch, selector);
-    await (await touch()).lift();
+  async function time(name, eventType, act, selector) {
+    await page.evaluate(watch, [selector, eventType]);
+    await act();
     // Asking any sooner would make the page answer the test in the middle of the tap.
     await sleep(PAUSE_MS);
     const {result, answer} = await page.evaluate(() => window.tapTimes);
     add(name, result, answer);
   }
+
+  // `touch` puts a finger down, and gives it.
+  const gesture = (name, touch, selector) =>
+    time(name, 'pointerup', async () => (await touch()).lift(), selector);
 
   async function tap(name, target, selector) {
     // The search for the target is over before the clock starts, so it is not timed.
@@ -138,5 +141,5 @@ export function stopwatch(page, title) {
     }
   }
 
-  return {add, gesture, tap, repeat};
+  return {add, time, gesture, tap, repeat};
 }

@@ -27,12 +27,14 @@ export function useProgressWhile(isWaiting) {
 // For an action that can hold the screen for longer than a tap should wait, such as opening a page.
 // The progress bar is painted first, and goes in the frame that shows the result.
 export function withProgress(action) {
-  return (...args) => {
+  return async (...args) => {
     count(1);
-    afterPaint(() => {
+    await new Promise(afterPaint);
+    try {
+      await action(...args);
+    } finally {
       requestAnimationFrame(() => count(-1));
-      action(...args);
-    });
+    }
   };
 }
 

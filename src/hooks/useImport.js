@@ -66,7 +66,7 @@ export function useImport(onImported) {
     const showProgress = fraction => setStage({fileName: name, progress: fraction});
     const source = await readInSlices(await read(), job, showProgress);
     if (source?.parts.length > 1) setStage({fileName: name, file: source});
-    else if (source) withProgress(takePart)(name, source, 0);
+    else if (source) takePart(name, source, 0);
   }
 
   function cancel() {
@@ -79,7 +79,7 @@ export function useImport(onImported) {
     running.current = job;
     try {
       const picked = await pickFile();
-      if (picked) await readPicked(picked, job);
+      if (picked) await withProgress(readPicked)(picked, job);
     } catch (error) {
       // The readers name a reason; the picker and the file system do not.
       refuse(error.reason ?? 'unopened');

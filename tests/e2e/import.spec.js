@@ -135,11 +135,11 @@ test('a large file shows progress, and can be cancelled', async ({page}, testInf
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', {rate: 20});
   await pickForImport(page, path, 'Import File');
-  await page.getByRole('progressbar').waitFor({state: 'attached'});
+  await page.getByRole('dialog').getByRole('progressbar').waitFor({state: 'attached'});
   await page.keyboard.press('Escape');
   await session.send('Emulation.setCPUThrottlingRate', {rate: 1});
 
-  await expect(page.getByRole('progressbar')).toBeHidden();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   // Long enough for a read that went on to have ended.
   await page.waitForTimeout(2000);
   await expect(page.getByText('No projects yet')).toBeVisible();
