@@ -3,6 +3,7 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectSettings} from '~/redux/settings';
+import {watchInterruptions} from '~/services/audio/interruptions';
 import {reportOutputFailure, reportOutputWorking} from '~/services/audio/outputNotice';
 import {player} from '~/services/audio/player';
 import {createTransport, STOPPED} from '~/services/audio/transport';
@@ -36,8 +37,10 @@ export function usePlayback(timeline, {restartOnChange = false} = {}) {
       const subscription = AppState.addEventListener('change', state => {
         if (state === 'background') transport.stop();
       });
+      const unwatch = watchInterruptions(transport.stop);
       return () => {
         subscription.remove();
+        unwatch();
         transport.stop();
       };
     }, [transport]),

@@ -5,6 +5,7 @@ import {showToast} from '~/common/toast';
 import {changeSettings} from '~/redux/settings';
 import {createAppStore} from '~/redux/store';
 import {reportOutputWorking} from '~/services/audio/outputNotice';
+import {interrupt} from '~/services/audio/interruptions';
 import {player} from '~/services/audio/player';
 import {playableTimeline} from '../../tests/support/recordingPlayer';
 import {useAudition} from './useAudition';
@@ -101,10 +102,11 @@ test.each([
     },
   ],
   ['the background', () => act(() => AppState.addEventListener.mock.calls.at(-1)[1]('background'))],
-])('%s stops it', async (_, interrupt) => {
+  ['pulling out headphones', () => act(interrupt)],
+])('%s stops it', async (_, disturb) => {
   const timeline = bars(A, B);
   const hook = await playing(timeline);
-  await interrupt(hook, timeline);
+  await disturb(hook, timeline);
   expect([hook.result.current.isPlaying, isSilent()]).toEqual([false, true]);
   await wait(3);
   expect(heardNotes()).toEqual([A]);

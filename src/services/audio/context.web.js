@@ -6,3 +6,7 @@ export const findSpeakers = async () => new AudioContext().close();
 export function setEndedHandler(source, handler) {
   source.onended = handler;
 }
+
+export function startLooping(_, source) {
+  source.loop = true;
+}

@@ -30,6 +30,7 @@ export function createOutput({onDiscard}) {
   async function open() {
     if (suspending) await suspending;
     if (context?.state === 'closed') discard();
+    const isNew = !context;
     context ??= createContext(SAMPLE_RATE);
     const opening = context;
     if (opening.state === 'running') return;
@@ -37,7 +38,9 @@ export function createOutput({onDiscard}) {
       await resume(opening);
     } catch (error) {
       discard(opening);
-      throw error;
+      if (isNew) throw error;
+      // Android drops a resting output when headphones come or go.
+      await open();
     }
   }
 

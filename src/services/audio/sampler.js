@@ -1,5 +1,5 @@
 import {LEVEL_FROM} from '~/assets/samples/samples';
-import {setEndedHandler} from './context';
+import {setEndedHandler, startLooping} from './context';
 import {CLICK} from './sounds';
 import {LEAD} from './timing';
 
@@ -14,16 +14,17 @@ const ENVELOPES = {
 // After eight time constants a release is 70 dB down.
 const TAIL = 8;
 
-function createSource(context, {buffer, pitch, loopFrame}, note) {
+function createSource(context, {buffer, pitch, loopFrame}, note, start) {
   const source = context.createBufferSource();
   // The buffer goes first: on devices, setting it resets the loop's end.
   source.buffer = buffer;
-  source.playbackRate.value = 2 ** ((note - pitch) / 12);
+  const rate = 2 ** ((note - pitch) / 12);
+  source.playbackRate.value = rate;
   if (loopFrame) {
-    source.loop = true;
     // Engines round this down to a frame, hence the nudge. A bigger one makes Chromium click.
     source.loopStart = (loopFrame + 1e-7) / buffer.sampleRate;
     source.loopEnd = buffer.duration;
+    startLooping(context, source, start + source.loopStart / rate);
   }
   return source;
 }
@@ -44,7 +45,9 @@ export function startVoice(context, bank, {notes, sound, start, end, velocity}, 
   envelope.connect(gate);
   gate.connect(context.destination);
 
-  const sources = new Set(notes.map((note, index) => createSource(context, samples[index], note)));
+  const sources = new Set(
+    notes.map((note, index) => createSource(context, samples[index], note, start)),
+  );
   let releaseTime = Infinity;
 
   function free(source) {
