@@ -27,7 +27,7 @@ export const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
 export const press = async name => {
   const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
   // A slow action starts a frame after its tap.
   await wait(50);
 };

@@ -68,6 +68,7 @@ export function ChordLane(props) {
           {...faceOf(index)}
           {...{left, width, shift, isLifted, scale, menuItemsOf}}
           onPress={press}
+          isInSight={left + shift < drawn.sightEnd}
           isSelected={index === selectedIndex}
           isSounding={index === soundingIndex}
         />

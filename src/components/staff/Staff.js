@@ -1,4 +1,4 @@
-import {memo, useMemo} from 'react';
+import {memo, useDeferredValue, useMemo} from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
 import {useTranslation} from '~/common/i18n';
@@ -7,6 +7,7 @@ import {drawSystem} from '~/music/notation/drawSystem';
 import {extentOf, layOutPage, systemsBetween, systemTop} from '~/music/notation/layOutPage';
 import {measureScore} from '~/music/notation/measureScore';
 import {chordSymbol} from '~/music/theory/describe';
+import {Slot, Slots} from '../basics/Slots';
 import {Highlight} from './Highlight';
 import {System} from './System';
 import {SCROLL_STEP, useViewport} from './useViewport';
@@ -32,7 +33,9 @@ export const Staff = memo(function Staff(props) {
   const {timeline, symbolStyle, selectedIndex, soundingIndex, spotlight} = props;
   const {t} = useTranslation();
   const {width, height, offset, reveal, scrollProps} = useViewport();
-  const label = useMemo(() => describe(t, timeline, symbolStyle), [t, timeline, symbolStyle]);
+  // What a screen reader says can wait until the notes are painted.
+  const described = useDeferredValue(timeline);
+  const label = useMemo(() => describe(t, described, symbolStyle), [t, described, symbolStyle]);
   const score = useMemo(() => measureScore(timeline, symbolStyle), [timeline, symbolStyle]);
   const page = useMemo(
     () => (Math.min(width, height) < SMALLEST_SIDE ? null : layOutPage(score, {width, height})),
@@ -46,28 +49,32 @@ export const Staff = memo(function Staff(props) {
   });
 
   const shown = page ? systemsInSight(page, offset, height) : [];
+  const music = (
+    <View style={{height: page?.height ?? 1}}>
+      {selected && <Highlight page={page} shown={shown} chord={selected} />}
+      {sounding && <Highlight page={page} shown={shown} chord={sounding} isSounding />}
+      {shown.map(index => (
+        <System
+          key={index}
+          drawing={drawSystem(page, index)}
+          scale={page.scale}
+          left={page.left}
+          top={systemTop(page, index)}
+        />
+      ))}
+    </View>
+  );
   return (
-    <Scroller
-      testID="staff"
-      accessible
-      role="img"
-      accessibilityLabel={label}
-      tabIndex={0}
-      nestedScrollEnabled
-      {...scrollProps}>
-      <View style={{height: page?.height ?? 1}}>
-        {selected && <Highlight page={page} shown={shown} chord={selected} />}
-        {sounding && <Highlight page={page} shown={shown} chord={sounding} isSounding />}
-        {shown.map(index => (
-          <System
-            key={index}
-            drawing={drawSystem(page, index)}
-            scale={page.scale}
-            left={page.left}
-            top={systemTop(page, index)}
-          />
-        ))}
-      </View>
+    <Slots music={music}>
+      <StaffFrame accessibilityLabel={label} {...scrollProps} />
+    </Slots>
+  );
+});
+
+const StaffFrame = memo(function StaffFrame(props) {
+  return (
+    <Scroller testID="staff" accessible role="img" tabIndex={0} nestedScrollEnabled {...props}>
+      <Slot name="music" />
     </Scroller>
   );
 });

@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import Svg, {Path, Text} from 'react-native-svg';
 import {colors, fonts} from '~/common/theme';
 import {units, UNITS_PER_SPACE} from '~/music/notation/ink';
 import {TEXT_SIZE} from '~/music/notation/metrics';
+import {Path, Svg, Text} from './svg';
 
 const Label = ({label: {text, x, y}, size, ...style}) => (
   <Text x={units(x)} y={units(y)} fontSize={units(size)} {...style}>

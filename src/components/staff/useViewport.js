@@ -1,4 +1,5 @@
 import {useCallback, useRef, useState} from 'react';
+import {useStableActions} from '~/common/useLatestCallback';
 import {useScrollTarget} from '~/common/useScrollTarget';
 
 // Scrolling redraws once in this many pixels, and this much is drawn beyond each edge.
@@ -24,9 +25,7 @@ export function useViewport() {
     [scrollTo],
   );
 
-  const scrollProps = {
-    ref,
-    scrollEventThrottle: 16,
+  const handlers = useStableActions({
     onLayout: ({nativeEvent: {layout}}) => {
       exact.current.height = layout.height;
       setHeight(Math.floor(layout.height));
@@ -40,6 +39,6 @@ export function useViewport() {
       exact.current.offset = contentOffset.y;
       setOffset(Math.round(contentOffset.y / SCROLL_STEP) * SCROLL_STEP);
     },
-  };
-  return {width, height, offset, reveal, scrollProps};
+  });
+  return {width, height, offset, reveal, scrollProps: {ref, scrollEventThrottle: 16, ...handlers}};
 }

@@ -12,8 +12,8 @@ import {TextField} from '~/components/basics/TextField';
 import {ProjectGate} from '~/components/ProjectGate';
 import {useExport} from '~/hooks/useExport';
 
-// On a device a modal route lies above the root's host.
-const Host = Platform.OS === 'web' ? Fragment : SheetHost;
+// On iOS a modal route lies above the root's host.
+const Host = Platform.OS === 'ios' ? SheetHost : Fragment;
 
 const HEIGHTS = {plain: 320, melody: 80, problem: 56};
 

@@ -2,6 +2,7 @@ import {act, fireEvent, renderRouter, screen} from 'expo-router/testing-library'
 import {router} from 'expo-router';
 import {Provider} from 'react-redux';
 import '~/common/i18n';
+import {SheetHost} from '~/components/basics/SheetHost';
 import {flushSaves, selectSaveFailed} from '~/redux/autosave';
 import {loadLibrary} from '~/redux/library';
 import {editProject} from '~/redux/projects';
@@ -27,7 +28,13 @@ async function openSheet() {
   await store.dispatch(loadLibrary());
   renderRouter(
     {index: () => null, editor: () => null, export: Export},
-    {wrapper: ({children}) => <Provider store={store}>{children}</Provider>},
+    {
+      wrapper: ({children}) => (
+        <Provider store={store}>
+          <SheetHost>{children}</SheetHost>
+        </Provider>
+      ),
+    },
   );
   act(() => router.push('/editor?id=song'));
   act(() => router.push('/export?id=song'));

@@ -1,0 +1,1 @@
+export {Path, Svg, Text} from 'react-native-svg';
