@@ -85,7 +85,6 @@ export function ChordLane(props) {
     <LiftedTile
       {...faceOf(drag.from)}
       scale={scale}
-      fingerX={fingerX}
       grip={drag.grip}
       width={layout.slots[drag.from].width}
     />
@@ -99,9 +98,10 @@ export function ChordLane(props) {
           {tiles.filter(Boolean)}
         </View>
       }
-      cover={hint || lifted}>
+      hint={hint}
+      lifted={lifted}>
       <LaneFrame
-        {...{height, scale, gesture, lockRef, onAdd, onScroll}}
+        {...{height, scale, gesture, fingerX, lockRef, onAdd, onScroll}}
         ref={scrollRef}
         onWidth={setLaneWidth}
         onContentSizeChange={scroller.onContentSizeChange}

@@ -9,12 +9,13 @@ import {IconButton} from '../basics/IconButton';
 import {Fill} from '../basics/Layout';
 import {Slot} from '../basics/Slots';
 import {tileHeight} from './laneLayout';
+import {Carrier} from './LiftedTile';
 
 export const ADD_WIDTH = 52;
 
-// The `tiles` slot scrolls, and the `cover` slot lies still above it.
+// The `tiles` slot scrolls, under the `hint` and `lifted` slots.
 export const LaneFrame = memo(function LaneFrame(props) {
-  const {height, scale, gesture, lockRef, onWidth, onAdd, ...scrollProps} = props;
+  const {height, scale, gesture, fingerX, lockRef, onWidth, onAdd, ...scrollProps} = props;
   const {t} = useTranslation();
   return (
     <Frame style={{height}}>
@@ -31,7 +32,8 @@ export const LaneFrame = memo(function LaneFrame(props) {
             </ScrollView>
           </Fill>
         </GestureDetector>
-        <Slot name="cover" />
+        <Slot name="hint" />
+        <Carrier fingerX={fingerX} />
       </Fill>
       <Add
         icon={faPlus}

@@ -19,24 +19,36 @@ function edgeSpeed(x, laneWidth) {
 }
 
 // One gesture serves the whole lane, so it outlives the tiles that scroll out of sight.
-// `drag` is null or {from, to, grip}; `grip` is where in its slot the tile is held.
+// `drag` is null or {from, to, grip, isAtEdge}; `grip` is where in its slot the tile is held.
 export function useTileDrag({layout, laneWidth, scroller, onMove, onPress}) {
   const [drag, setDrag] = useState(null);
   const fingerX = useSharedValue(0);
   const scrollLock = useScrollLock();
   const isHeld = useRef(false);
+  // The same as `fingerX`, which on a device is written a moment later.
+  const finger = useRef(0);
 
   const targetOf = ({from, grip}) =>
-    dropIndex(layout.slots, from, scroller.offset() + fingerX.get() - grip);
+    dropIndex(layout.slots, from, scroller.offset() + finger.current - grip);
+
+  function follow(x) {
+    finger.current = x;
+    fingerX.set(x);
+    if (!drag) return;
+    const [to, isAtEdge] = [targetOf(drag), edgeSpeed(x, laneWidth) !== 0];
+    if (to !== drag.to || isAtEdge !== drag.isAtEdge) setDrag(now => now && {...now, to, isAtEdge});
+  }
 
   const lift = useLatestCallback(({x}) => {
     const from = slotAt(layout.slots, scroller.offset() + x);
     if (from < 0) return;
     scrollLock.lock();
     isHeld.current = true;
-    fingerX.set(x);
+    follow(x);
     setDrag({from, to: from, grip: scroller.offset() + x - layout.slots[from].left});
   });
+
+  const move = useLatestCallback(({x}) => follow(x));
 
   const drop = useLatestCallback((_, completed) => {
     scrollLock.unlock();
@@ -45,24 +57,24 @@ export function useTileDrag({layout, laneWidth, scroller, onMove, onPress}) {
     if (completed && drag && targetOf(drag) !== drag.from) onMove(drag.from, targetOf(drag));
   });
 
-  const follow = useLatestCallback(elapsedMs => {
-    const travel = edgeSpeed(fingerX.get(), laneWidth) * Math.min(elapsedMs, LONGEST_FRAME_MS);
+  const scrollOn = useLatestCallback(elapsedMs => {
+    const travel = edgeSpeed(finger.current, laneWidth) * Math.min(elapsedMs, LONGEST_FRAME_MS);
     const range = {min: 0, max: Math.max(0, layout.width - laneWidth)};
-    if (travel !== 0) scroller.scrollTo(clamp(scroller.offset() + travel, range));
-    if (drag && targetOf(drag) !== drag.to) setDrag({...drag, to: targetOf(drag)});
+    scroller.scrollTo(clamp(scroller.offset() + travel, range));
+    follow(finger.current);
   });
 
-  const isDragging = drag !== null;
+  const isScrolling = Boolean(drag?.isAtEdge);
   useEffect(() => {
-    if (!isDragging) return undefined;
+    if (!isScrolling) return undefined;
     let before;
     let frame = requestAnimationFrame(function onFrame(now) {
-      follow(now - (before ?? now));
+      scrollOn(now - (before ?? now));
       before = now;
       frame = requestAnimationFrame(onFrame);
     });
     return () => cancelAnimationFrame(frame);
-  }, [follow, isDragging]);
+  }, [scrollOn, isScrolling]);
 
   const gesture = useMemo(
     () =>
@@ -70,9 +82,9 @@ export function useTileDrag({layout, laneWidth, scroller, onMove, onPress}) {
         .runOnJS(true)
         .activateAfterLongPress(LONG_PRESS_MS)
         .onStart(lift)
-        .onUpdate(({x}) => fingerX.set(x))
+        .onUpdate(move)
         .onEnd(drop),
-    [drop, fingerX, lift],
+    [drop, lift, move],
   );
 
   // A mouse ends a drag with a click on the tile.
