@@ -7,11 +7,12 @@ pressOnLift();
 // In a browser Pressable renders again on every hover, focus, press and release, all before the
 // click. Here the style sheet shows those states.
 export function Touchable({label, role = 'button', disabled = false, onPress, ...rest}) {
+  const {accessibilityHint, accessibilityState, ...forBrowser} = rest;
   return createElement('button', {
     role,
     'aria-label': label,
     'aria-disabled': disabled,
     onClick: onPress,
-    ...rest,
+    ...forBrowser,
   });
 }
