@@ -2,6 +2,7 @@ import {getLocales} from 'expo-localization';
 import {createInstance} from 'i18next';
 import {useSyncExternalStore} from 'react';
 import {createMemory} from '~/music/memory';
+import {createSignal} from './signal';
 import * as audio from './strings/audio';
 import * as basics from './strings/basics';
 import * as editor from './strings/editor';
@@ -59,18 +60,13 @@ function translatorFor(language) {
 }
 
 let translator = translatorFor(i18n.language);
-const readers = new Set();
+const {subscribe, notify} = createSignal();
 
 i18n.on('languageChanged', language => {
   if (language === translator.language) return;
   translator = translatorFor(language);
-  for (const reader of readers) reader();
+  notify();
 });
-
-function subscribe(reader) {
-  readers.add(reader);
-  return () => readers.delete(reader);
-}
 
 // Gives {t, language}.
 export const useTranslation = () => useSyncExternalStore(subscribe, () => translator);

@@ -1,17 +1,13 @@
 import {useLayoutEffect, useSyncExternalStore} from 'react';
 import {afterPaint} from './afterPaint';
+import {createSignal} from './signal';
 
-const listeners = new Set();
+const {subscribe, notify} = createSignal();
 let running = 0;
 
 function count(change) {
   running += change;
-  for (const listener of listeners) listener();
-}
-
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  notify();
 }
 
 export const useIsBusy = () => useSyncExternalStore(subscribe, () => running > 0);

@@ -1,11 +1,3 @@
-const listeners = new Set();
+import {createSignal} from '~/common/signal';
 
-// Gives the function that ends the watching.
-export function watchInterruptions(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-export function interrupt() {
-  for (const listener of listeners) listener();
-}
+export const {subscribe: watchInterruptions, notify: interrupt} = createSignal();
