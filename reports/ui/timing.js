@@ -75,14 +75,26 @@ async function settledCentre(selector) {
 
 export const locate = (page, selector) => page.evaluate(settledCentre, selector);
 
-// Runs in a blank page at full speed. A shared machine's pace varies, and this shows by how much.
-function timeYardstick() {
+// Runs in a page.
+function timeSums() {
   const start = performance.now();
-  for (let pass = 0; pass < 10; pass++) {
-    document.body.innerHTML = '<div style="display: flex"><span>abc</span></div>'.repeat(200);
-    document.body.getBoundingClientRect();
-  }
+  for (let step = 0; step < 2e6; step++) window.sum = (window.sum * 31 + step) % 1000;
   return performance.now() - start;
+}
+
+// Chromium slows a page by interrupting it, and a virtual machine can make that cost more than asked.
+async function measureSlowdown(browser) {
+  const blank = await browser.newPage();
+  const medianTime = async () => {
+    const times = [];
+    while (times.length < 9) times.push(await blank.evaluate(timeSums));
+    return percentile(times, 0.5);
+  };
+  const atFullSpeed = await medianTime();
+  await slowDown(blank);
+  const slowdown = (await medianTime()) / atFullSpeed;
+  await blank.close();
+  return slowdown;
 }
 
 const summary = times =>
@@ -120,17 +132,13 @@ export function stopwatch(page, title) {
 
   // Plays `round(number)` again and again, and prints the times.
   async function repeat(round) {
-    const blank = await page.context().browser().newPage();
-    for (let number = 0; number < ROUNDS; number++) {
-      add('(yardstick)', await blank.evaluate(timeYardstick));
-      await round(number);
-    }
-    await blank.close();
-    print();
+    const slowdown = await measureSlowdown(page.context().browser());
+    for (let number = 0; number < ROUNDS; number++) await round(number);
+    print(`${title}, slowed ${slowdown.toFixed(1)}×`);
   }
 
-  function print() {
-    console.log(`\n${title}: median / 95th percentile / slowest, in ms`);
+  function print(heading) {
+    console.log(`\n${heading}: median / 95th percentile / slowest, in ms`);
     for (const [name, all] of times) {
       const showsProgress = all.some(({result, answer}) => answer < result);
       const progress = showsProgress
