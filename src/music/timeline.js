@@ -57,12 +57,14 @@ function nameOutsideChord(key, midi, nextMidi) {
 }
 
 function spellMelody(key, melody, chords) {
+  if (melody.length === 0) return [];
+  const chordNotes = chords.map(chord => notesOfChord(chord.spelling));
   let under = 0;
   return [...melody]
     .sort(byStart)
     .map(({pitch, startBeat, durationBeats, velocity}, index, notes) => {
       while (under < chords.length && endBeat(chords[under]) <= startBeat) under++;
-      const inChord = chords[under] && notesOfChord(chords[under].spelling)[pitchClass(pitch)];
+      const inChord = chordNotes[under]?.[pitchClass(pitch)];
       const note = inChord ?? noteNamed(nameOutsideChord(key, pitch, notes[index + 1]?.pitch));
       return {startBeat, durationBeats, velocity, pitches: [spelledPitch(pitch, note)]};
     });

@@ -1,4 +1,4 @@
-import {missesStrongNote} from '../melody/strongBeats.js';
+import {missesStrongNote, strongNotesOf} from '../melody/strongBeats.js';
 import {describeChord} from '../theory/describe.js';
 import {isSameChord} from '../theory/qualities.js';
 import {endBeat} from '../time.js';
@@ -28,6 +28,7 @@ function countUntouched(before, after, chords) {
 }
 
 function placeChords(project) {
+  const strongNotes = strongNotesOf(project.melody);
   let startBeat = 0;
   return project.chords.map((chord, index) => {
     const {
@@ -37,7 +38,7 @@ function placeChords(project) {
     } = describeChord(project, chord, project.chords[index + 1]);
     const bass = chord.bass === chord.root ? null : (chord.bass ?? null);
     const placed = {...chord, bass, index, startBeat, romanNumeral, function: role, tag};
-    placed.warning = missesStrongNote(placed, project.melody);
+    placed.warning = missesStrongNote(placed, strongNotes);
     startBeat += chord.durationBeats;
     return placed;
   });

@@ -11,6 +11,10 @@ export function isStrongIn(note, span) {
   return firstStrongBeat < endBeat(note) && firstStrongBeat < endBeat(span);
 }
 
+const ALL_TIME = {startBeat: 0, durationBeats: Infinity};
+
+export const strongNotesOf = melody => melody.filter(note => isStrongIn(note, ALL_TIME));
+
 export function missesStrongNote(chord, melody) {
   const {startBeat} = chord;
   const end = endBeat(chord);

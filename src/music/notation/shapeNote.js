@@ -97,15 +97,15 @@ function placeStem(heads, direction, tip) {
 // A shape is a note, chord or rest around x = 0, the left edge of its main heads:
 //   {marks: [{glyph, x, y}], heads (also among the marks, lowest first), ledgers: [box],
 //    stem: {x, root, tip, direction} | null, box: {left, right, top, bottom}, tiedFrom, tiedTo}
-// `ys` are the heads, lowest first, and `alters` their printed accidentals. A note under a `beam`
-// has no flag, and its stem's tip waits for the beam's place in the system.
-export function shapeNote({type, dots}, ys, alters, beam) {
+// `ys` are the heads, lowest first, and `alters` their printed accidentals. A note with a
+// `beamDirection` has no flag, and its stem's tip waits for the beam's place in the system.
+export function shapeNote({type, dots}, ys, alters, beamDirection) {
   const hasStem = type !== 'whole';
-  const direction = hasStem ? (beam?.direction ?? stemDirection(ys)) : UP;
+  const direction = hasStem ? (beamDirection ?? stemDirection(ys)) : UP;
   const heads = placeHeads(HEADS[type] ?? GLYPHS.noteheadBlack, ys, direction);
   const ledgers = placeLedgers(heads);
-  const flag = !beam && FLAGS[type]?.[direction];
-  const tip = hasStem && !beam ? stemTip(ys, direction, flag) : null;
+  const flag = !beamDirection && FLAGS[type]?.[direction];
+  const tip = hasStem && !beamDirection ? stemTip(ys, direction, flag) : null;
   const stem = hasStem ? placeStem(heads, direction, tip) : null;
   const obstacles = heads.map(boxOf).concat(ledgers);
 
@@ -121,10 +121,9 @@ export function shapeNote({type, dots}, ys, alters, beam) {
   }
 
   const box = enclose(others.map(boxOf), enclose(obstacles));
-  if (hasStem) {
-    const [from, to] = beam ? [beam.from, beam.to] : [tip, tip];
-    box.top = Math.min(box.top, from, to);
-    box.bottom = Math.max(box.bottom, from, to);
+  if (tip !== null) {
+    box.top = Math.min(box.top, tip);
+    box.bottom = Math.max(box.bottom, tip);
   }
   return {marks: heads.concat(others), heads, ledgers, stem, box, tiedFrom: false, tiedTo: false};
 }

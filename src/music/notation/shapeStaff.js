@@ -22,14 +22,13 @@ function onStaff({startBeat, durationBeats, pitches}, clef) {
   return {startBeat, durationBeats, pitches, ys, look};
 }
 
-// Without a beam, a note's shape is the same wherever it stands, and most recur from key to key.
-function shapeOf(piece, alters, beam) {
+// A note's shape is the same wherever it stands, and most recur from key to key.
+function shapeOf(piece, alters, beamDirection) {
   if (!piece.event) return shapeRest(piece);
   const {ys} = piece.event;
-  if (beam) return withTies(shapeNote(piece, ys, alters, beam), piece);
-  let id = piece.type + piece.dots;
+  let id = `${piece.type}${piece.dots} ${beamDirection ?? ''}`;
   for (let index = 0; index < ys.length; index++) id += ` ${ys[index] * 2}:${alters[index]}`;
-  const untied = recallShape(id, () => shapeNote(piece, ys, alters));
+  const untied = recallShape(id, () => shapeNote(piece, ys, alters, beamDirection));
   return withTies(untied, piece);
 }
 
@@ -49,9 +48,14 @@ function shapeVoice(id, bar, fifths, alteredBefore) {
   const beats = [];
   let above = 0;
   let below = 0;
+  const beamDirections = new Array(bar.length);
+  for (const {first, joints, direction, from, to} of beams) {
+    beamDirections.fill(direction, first, first + joints.length);
+    above = Math.max(above, -from, -to);
+    below = Math.max(below, from - STAFF_HEIGHT, to - STAFF_HEIGHT);
+  }
   for (let index = 0; index < bar.length; index++) {
-    const beam = beams.find(({first, joints}) => first <= index && index < first + joints.length);
-    const shape = shapeOf(bar[index], alters[index], beam);
+    const shape = shapeOf(bar[index], alters[index], beamDirections[index]);
     above = Math.max(above, -shape.box.top);
     below = Math.max(below, shape.box.bottom - STAFF_HEIGHT);
     shapes.push(shape);

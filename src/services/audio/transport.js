@@ -73,7 +73,8 @@ export function createTransport(player, {onChange, onWorking, onFailure}) {
       scheduler = createScheduler(player, score, player.now());
       clock = {time: null, stillFor: 0};
       timer = setInterval(tick, TICK_MS);
-      tick();
+      // The first tick marks the first chord, so the Play button does not wait for the page to turn.
+      scheduler.advance(player.now());
     } catch (error) {
       if (request === latestRequest) fail(error);
     }
