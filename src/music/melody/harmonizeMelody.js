@@ -8,11 +8,11 @@ import {beatsCovered, hearSlot, holdsStrongNotes, melodyFit} from './melodyFit.j
 
 // Log weights. The chain's chances count for a little less than in the generator, since the tune
 // leads. The dials count for more, or the tune's plainest chords would always win.
-const CHAIN_WEIGHT = 0.8;
+const CHAIN_WEIGHT = 0.9;
 const BRIGHTNESS_PULL = 1;
 const COLOUR_PULL = {secondaryDominant: 10, borrowed: 10, tritoneSub: 20};
-const UNSTABLE_CHORD = -1.2;
-const MEDIANT = -0.4;
+const UNSTABLE_CHORD = -2;
+const MEDIANT = -0.8;
 const HOLDING_DOMINANT = -0.5;
 const CHANGING_FORM = {adding: -0.4, dropping: -2};
 const ROOT_OVER_MAJOR_SEVENTH = -2;
@@ -20,8 +20,6 @@ const UNUSUAL_MOVE = -7;
 // Only when the strong-beat rule leaves no way to resolve.
 const UNRESOLVED = -1000;
 
-// Chords within an eighth note of the most coverage count as level.
-const COVERAGE_TIE = 0.5;
 const DOMINANT_SEVENTH = 1 << 5;
 
 // The chords that hold the slot's strong-beat notes, or else those that cover most of the tune.
@@ -31,9 +29,7 @@ function admittedChords(chords, slot) {
   // A chord that must resolve may find no way to, so it does not set the bar.
   const free = chords.filter(chord => chord.target === undefined);
   const most = Math.max(...free.map(chord => beatsCovered(slot, chord.mask)));
-  return chords.filter(
-    ({mask}) => beatsCovered(slot, mask) >= (slot.strong & mask ? most - COVERAGE_TIE : most),
-  );
+  return chords.filter(chord => beatsCovered(slot, chord.mask) >= most);
 }
 
 // What a chord gains in any slot.

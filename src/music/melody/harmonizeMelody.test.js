@@ -4,7 +4,8 @@ import {harmonyInputs, leastTension} from '../../../tests/support/harmonyRules.j
 import {endToEnd, melodyArb} from '../../../tests/support/seededProjects.js';
 import {MODES} from '../theory/modes.js';
 import {pitchClass} from '../theory/pitch.js';
-import {barsNeeded} from '../time.js';
+import {chordPitchClasses} from '../theory/qualities.js';
+import {barsNeeded, endBeat} from '../time.js';
 import {harmonizeMelody} from './harmonizeMelody.js';
 import {missesStrongNote} from './strongBeats.js';
 
@@ -30,6 +31,13 @@ const tune = text =>
 
 const harmonize = (text, changes) => harmonizeMelody(tune(text), {...PLAIN, ...changes});
 const numerals = chords => chords.map(chord => chord.romanNumeral).join(' ');
+const chordsOfMode = ({tonic, mode, tension}) =>
+  MODES[mode].degrees.flatMap(({semitones, triad, seventh}) =>
+    (tension > 20 && seventh ? [triad, seventh] : [triad]).map(quality => ({
+      root: pitchClass(tonic + semitones),
+      quality,
+    })),
+  );
 const check = (...parts) => fc.assert(fc.property(...parts), {seed: 1, numRuns: 200});
 
 test.each([
@@ -58,20 +66,34 @@ test('every slot gets a chord, with a warning only where no chord of the mode wo
       Array(barsNeeded(melody) * inputs.chordsPerBar).fill(beats),
     );
 
-    const ofMode = MODES[inputs.mode].degrees.flatMap(({semitones, triad, seventh}) =>
-      (inputs.tension > 20 && seventh ? [triad, seventh] : [triad]).map(quality => ({
-        root: pitchClass(inputs.tonic + semitones),
-        quality,
-      })),
-    );
     expect(chords.map(chord => chord.warning)).toEqual(
       chords.map(chord => missesStrongNote(chord, melody)),
     );
     const avoidable = chords.filter(
       chord =>
-        chord.warning && ofMode.some(other => !missesStrongNote({...chord, ...other}, melody)),
+        chord.warning &&
+        chordsOfMode(inputs).some(other => !missesStrongNote({...chord, ...other}, melody)),
     );
     expect(avoidable).toEqual([]);
+  });
+});
+
+test('no chord of the mode covers more of the tune than a marked one', () => {
+  check(melodyArb, fc.record(harmonyInputs), (melody, inputs) => {
+    const covered = chord =>
+      melody
+        .filter(note => chordPitchClasses(chord).includes(pitchClass(note.pitch)))
+        .map(
+          note =>
+            Math.min(endBeat(note), endBeat(chord)) - Math.max(note.startBeat, chord.startBeat),
+        )
+        .reduce((sum, beats) => sum + Math.max(0, beats), 0);
+    const beaten = harmonizeMelody(melody, inputs).filter(
+      chord =>
+        chord.warning &&
+        chordsOfMode(inputs).some(other => covered({...chord, ...other}) > covered(chord)),
+    );
+    expect(beaten).toEqual([]);
   });
 });
 
