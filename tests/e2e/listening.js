@@ -3,7 +3,15 @@ import {expect} from './fixtures';
 // An init script. Wraps the browser's real output: `heard.level()` is its peak now, `heard.starts` holds each
 // source's start time, and `heard.isBroken` makes it refuse.
 export function listenIn() {
-  const heard = (window.heard = {starts: [], contexts: [], isBroken: false, level: () => 0});
+  const peakOf = ({destination: meter}) => {
+    const wave = new Float32Array(meter.fftSize);
+    meter.getFloatTimeDomainData(wave);
+    return Math.max(...wave.map(Math.abs));
+  };
+  // The newest context need not be the one that plays.
+  const level = () =>
+    Math.max(0, ...heard.contexts.filter(({state}) => state !== 'closed').map(peakOf));
+  const heard = (window.heard = {starts: [], contexts: [], isBroken: false, level});
   const refuseIfBroken = () => {
     if (heard.isBroken) throw new DOMException('No audio device', 'NotSupportedError');
   };
@@ -15,11 +23,6 @@ export function listenIn() {
       const meter = this.createAnalyser();
       meter.connect(this.destination);
       Object.defineProperty(this, 'destination', {value: meter});
-      heard.level = () => {
-        const wave = new Float32Array(meter.fftSize);
-        meter.getFloatTimeDomainData(wave);
-        return Math.max(...wave.map(Math.abs));
-      };
     }
     createBufferSource() {
       refuseIfBroken();
