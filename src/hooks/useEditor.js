@@ -56,22 +56,30 @@ export function useEditor(project) {
   };
   const ifRoom = action =>
     chords.length < MAX_CHORDS ? action() : showToast(t('editor.tooManyChords', {max: MAX_CHORDS}));
+  // An undo can move or remove a chord while its tile or its menu is still on show.
+  const byChordId = action => (chordId, value) => {
+    const index = chords.findIndex(chord => chord.id === chordId);
+    if (index >= 0) action(index, value);
+  };
 
   const actions = useStableActions({
-    openChord(index) {
+    openChord: byChordId(index => {
       audition(chords[index].voicedNotes);
       openAt('palette', index);
-    },
+    }),
     addChord: () => ifRoom(() => openAt('palette', chords.length)),
     hearInPlace(chord) {
       const {index} = sheet;
       audition(reviseProject(project, placeChord(project, index, chord)).chords[index].voicedNotes);
     },
     place: chord => editAt(sheet.index, placeChord(project, sheet.index, chord)),
-    duplicate: index => ifRoom(() => editAt(index + 1, duplicateChord(project, index))),
-    remove: index => edit(removeChord(project, index)),
-    move: (from, to) => editAt(to, moveChord(project, from, to)),
-    askDuration: index => openAt('duration', index),
+    duplicate: byChordId(index => ifRoom(() => editAt(index + 1, duplicateChord(project, index)))),
+    remove: byChordId(index => edit(removeChord(project, index))),
+    move: byChordId((from, places) => {
+      const to = from + places;
+      if (chords[to]) editAt(to, moveChord(project, from, to));
+    }),
+    askDuration: byChordId(index => openAt('duration', index)),
     resize: beats => editAt(sheet.index, resizeChord(project, sheet.index, beats)),
     clear: () => edit({chords: []}),
     changeKey: key => edit({...changeKey(project, key), keyChosen: true}),

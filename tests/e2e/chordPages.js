@@ -1,9 +1,16 @@
 import {expect} from './fixtures';
 import {seedStorage} from './seedStorage';
+import {centreOf} from './touch';
 
 export const button = (page, name) => page.getByRole('button', {name, exact: true});
 export const radio = (page, name) => page.getByRole('radio', {name, exact: true});
 export const tiles = page => page.getByTestId('chord-tile');
+
+// The upper part of a tile, clear of its menu button.
+export async function gripOf(page, index) {
+  const {x, y} = await centreOf(tiles(page).nth(index));
+  return {x, y: y - 24};
+}
 
 // For each drawn tile, what a screen reader says: [symbol, numeral, function, tag?].
 export const tileFaces = page =>

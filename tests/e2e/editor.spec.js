@@ -4,6 +4,7 @@ import {
   chooseFromMenu,
   confirmPalette,
   expectTiles,
+  gripOf,
   openSong,
   pickChord,
   radio,
@@ -20,12 +21,6 @@ const staffInk = page =>
     .getByTestId('staff')
     .locator('path')
     .evaluateAll(paths => paths.map(path => path.getAttribute('d')).join());
-
-// The upper part of a tile, clear of its menu button.
-async function gripOf(page, index) {
-  const {x, y} = await centreOf(tiles(page).nth(index));
-  return {x, y: y - 24};
-}
 
 async function dragToFront(page, index) {
   const from = await gripOf(page, index);

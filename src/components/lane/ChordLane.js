@@ -22,10 +22,11 @@ import {useTileDrag} from './useTileDrag';
 export const useLaneHeight = project =>
   tileHeight(useTileScale()) + (project.melody.length > 0 ? STRIP_HEIGHT + TILE_GAP : 0);
 
-// `onPress` and `menuItemsOf` take a chord's id. A new `spotlight` ({index}) is scrolled into sight.
+// `onPress` and `menuItemsOf` take a chord's id, and `onMove` also the places that it moves by.
+// A new `spotlight` ({index}) is scrolled into sight.
 export function ChordLane(props) {
-  const {project, timeline} = useLaneMusic(props);
-  const {symbolStyle, selectedIndex, soundingIndex, spotlight} = props;
+  const {project, timeline, spotlight} = useLaneMusic(props);
+  const {symbolStyle, selectedIndex, soundingIndex} = props;
   const {onPress, onMove, onAdd, menuItemsOf} = props;
   const {chords, melody} = project;
   const {t} = useTranslation();
@@ -43,7 +44,7 @@ export function ChordLane(props) {
     layout,
     laneWidth,
     scroller,
-    onMove,
+    onMove: (from, to) => onMove(chords[from].id, to - from),
     onPress,
   });
 

@@ -1,10 +1,12 @@
 import {useDeferredValue, useMemo} from 'react';
 
-// The {project, timeline} to draw. A new tonic changes every tile, and so does undoing Clear. Then
-// the staff is painted first, and the lane follows.
-export function useLaneMusic({project, timeline}) {
-  const latest = useMemo(() => ({project, timeline}), [project, timeline]);
+const keyAndLength = ({project: {tonic, mode, chords}, timeline}) =>
+  `${tonic} ${mode} ${chords.length} ${timeline.totalBeats}`;
+
+// The {project, timeline, spotlight} to draw. A new key rewrites the tiles, and a new length moves
+// them. Then the staff is painted first, and the lane follows.
+export function useLaneMusic({project, timeline, spotlight}) {
+  const latest = useMemo(() => ({project, timeline, spotlight}), [project, timeline, spotlight]);
   const earlier = useDeferredValue(latest);
-  const isAllNew = earlier.project.tonic !== project.tonic || earlier.project.chords.length === 0;
-  return isAllNew ? earlier : latest;
+  return keyAndLength(earlier) === keyAndLength(latest) ? latest : earlier;
 }

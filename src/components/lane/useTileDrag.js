@@ -21,7 +21,9 @@ function edgeSpeed(x, laneWidth) {
 // One gesture serves the whole lane, so it outlives the tiles that scroll out of sight.
 // `drag` is null or {from, to, grip, isAtEdge}; `grip` is where in its slot the tile is held.
 export function useTileDrag({layout, laneWidth, scroller, onMove, onPress}) {
-  const [drag, setDrag] = useState(null);
+  const [begun, setDrag] = useState(null);
+  // An undo under the finger calls the drag off.
+  const drag = begun?.layout === layout ? begun : null;
   const fingerX = useSharedValue(0);
   const scrollLock = useScrollLock();
   const isHeld = useRef(false);
@@ -45,7 +47,7 @@ export function useTileDrag({layout, laneWidth, scroller, onMove, onPress}) {
     scrollLock.lock();
     isHeld.current = true;
     follow(x);
-    setDrag({from, to: from, grip: scroller.offset() + x - layout.slots[from].left});
+    setDrag({layout, from, to: from, grip: scroller.offset() + x - layout.slots[from].left});
   });
 
   const move = useLatestCallback(({x}) => follow(x));

@@ -10,6 +10,7 @@ import {chordSymbol} from '~/music/theory/describe';
 import {Slot, Slots} from '../basics/Slots';
 import {Highlight} from './Highlight';
 import {System} from './System';
+import {useStaffMusic} from './useStaffMusic';
 import {SCROLL_STEP, useViewport} from './useViewport';
 
 // Below this, the staff is hidden or still being measured.
@@ -30,7 +31,8 @@ function systemsInSight(page, offset, height) {
 // A timeline as engraved music, filling its parent. The indexes are of the timeline's chords.
 // A new `spotlight` ({index}) is scrolled into sight.
 export const Staff = memo(function Staff(props) {
-  const {timeline, symbolStyle, selectedIndex, soundingIndex, spotlight} = props;
+  const {symbolStyle, selectedIndex, soundingIndex} = props;
+  const {timeline, spotlight} = useStaffMusic(props);
   const {t} = useTranslation();
   const {width, height, offset, reveal, scrollProps} = useViewport();
   // What a screen reader says can wait until the notes are painted.

@@ -1,7 +1,7 @@
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from '~/common/i18n';
 import {sizes, space} from '~/common/theme';
-import {useStableActions} from '~/common/useLatestCallback';
+import {useLatestCallback} from '~/common/useLatestCallback';
 import {useScreenSize} from '~/common/useScreenSize';
 import {Slots} from '~/components/basics/Slots';
 import {Caption} from '~/components/basics/Text';
@@ -39,11 +39,7 @@ function ProjectEditor({project}) {
   const {soundingIndex} = editor.playback;
   const marks = {selectedIndex: sheet?.index, soundingIndex, spotlight};
 
-  const indexOf = id => chords.findIndex(chord => chord.id === id);
-  const tileActions = useStableActions({
-    onPress: id => actions.openChord(indexOf(id)),
-    menuItemsOf: id => chordMenu(t, actions, indexOf(id), chords.length),
-  });
+  const menuItemsOf = useLatestCallback(id => chordMenu(t, actions, id, chords));
 
   const {width, height, textScale} = useScreenSize();
   const {top} = useSafeAreaInsets();
@@ -63,7 +59,8 @@ function ProjectEditor({project}) {
       }
       lane={
         <ChordLane
-          {...{project, timeline, symbolStyle, ...marks, ...tileActions}}
+          {...{project, timeline, symbolStyle, menuItemsOf, ...marks}}
+          onPress={actions.openChord}
           onMove={actions.move}
           onAdd={actions.addChord}
         />
