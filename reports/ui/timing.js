@@ -13,16 +13,16 @@ export async function slowDown(page) {
 }
 
 // Runs in the page. Times from the next such event to the paint of the first frame in which
-// `selector` has changed, gone, or come into sight, and likewise for a first answer before it: a
-// progress bar, or a sheet whose content is still to come.
+// `selector` has changed, gone, or come into sight, with nothing still in progress. Likewise for a
+// first answer before it: a progress bar, or a sheet whose content is still to come.
 function watch([selector, eventType]) {
   const inSight = query =>
     [...document.querySelectorAll(query)].filter(element => {
       const {top, left, right} = element.getBoundingClientRect();
       return right > 0 && top < innerHeight && left < innerWidth;
     });
-  const countAnswers = () => inSight('[role=progressbar], [role=dialog]').length;
-  const before = {results: inSight(selector).length, answers: countAnswers()};
+  const countSheets = () => inSight('[role=dialog]').length;
+  const before = {results: inSight(selector).length, sheets: countSheets()};
   const changes = [];
   const observer = new MutationObserver(records => changes.push(...records));
   const hasChanged = element =>
@@ -41,8 +41,9 @@ function watch([selector, eventType]) {
       await nextPaint();
       const elapsed = performance.now() - timeStamp;
       const results = inSight(selector);
-      const isDone = results.length !== before.results || results.some(hasChanged);
-      if (isDone || countAnswers() > before.answers) answer ??= elapsed;
+      const isBusy = inSight('[role=progressbar]').length > 0;
+      const isDone = !isBusy && (results.length !== before.results || results.some(hasChanged));
+      if (isDone || isBusy || countSheets() > before.sheets) answer ??= elapsed;
       if (!isDone) continue;
       observer.disconnect();
       return {result: elapsed, answer};
