@@ -251,3 +251,22 @@ test('a link to a missing project leads to the Library', async ({page}) => {
     await expect(page).toHaveURL('/');
   }
 });
+
+test('a warning leaves the symbol of a narrow tile whole', async ({page}) => {
+  await openSong(page, {
+    chords: Array(16).fill({root: 5, quality: 'm7', durationBeats: 2}),
+    melody: [{pitch: 66, startBeat: 0, durationBeats: 2, velocity: 96}],
+  });
+  const tile = tiles(page).first();
+  const topOfLetters = await tile.getByText('Fm7').evaluate(symbol => {
+    const range = new Range();
+    range.selectNodeContents(symbol);
+    const pen = new OffscreenCanvas(1, 1).getContext('2d');
+    pen.font = getComputedStyle(symbol).font;
+    const {fontBoundingBoxAscent, actualBoundingBoxAscent} = pen.measureText(symbol.textContent);
+    return range.getBoundingClientRect().top + fontBoundingBoxAscent - actualBoundingBoxAscent;
+  });
+  const {y, height} = await tile.getByText('!').boundingBox();
+  expect(y + height).toBeLessThanOrEqual(topOfLetters);
+  await expect(tile.getByText('!')).toBeInViewport({ratio: 1});
+});

@@ -82,10 +82,11 @@ const Letter = styled(Badge)`
   border-radius: 22px;
 `;
 
+// On the corner, where it leaves the widest symbol whole.
 const Warning = styled(Badge)`
   position: absolute;
-  top: 3px;
-  right: 3px;
+  top: -7px;
+  right: -6px;
   width: 16px;
   line-height: 16px;
   border-radius: 8px;
