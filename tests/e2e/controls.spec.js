@@ -22,6 +22,17 @@ test('a tap acts once, and a held control looks pressed', async ({page}) => {
   await expect(page.getByRole('textbox', {name: 'Tempo'})).toHaveValue('102');
 });
 
+test('a tap ends the typing before it acts', async ({page}) => {
+  await page.goto('/generator');
+  const length = page.getByRole('textbox', {name: 'Length'});
+  await length.fill('99');
+  await button(page, 'Decrease Length').tap();
+  await expect(length).toHaveValue('15');
+  await length.fill('99');
+  await button(page, 'Generate').tap();
+  await expect(tiles(page)).toHaveCount(16);
+});
+
 test('a finger that scrolls or slides off presses nothing', async ({page}) => {
   await openSong(page, {chords: plainChords(24)});
   const tile = await centreOf(tiles(page).nth(5));
@@ -74,12 +85,20 @@ test('scrolling a chord into view leaves the sheet below the lane', async ({page
 test('a menu gives the focus back, with a ring only for the keyboard', async ({page}) => {
   await openSong(page);
   await chooseFromMenu(page, 0, 'Move right');
-  await expect(button(page, 'Options for C')).toBeFocused();
-  await expect(page.locator(':focus-visible')).toHaveCount(0);
+  const focused = page.locator(':focus');
+  await expectTiles(page, 'Am C F G');
+  await expect(focused).toHaveAccessibleName('Options for C');
+  await expect(focused).toHaveCSS('outline-style', 'none');
+  await button(page, 'Undo').tap();
+  await expectTiles(page, 'C Am F G');
+  await button(page, 'Redo').tap();
+  await expectTiles(page, 'Am C F G');
+  await expect(focused).toHaveCSS('outline-style', 'none');
   await button(page, 'Options for F').press('Enter');
   await expect(page.getByRole('menu')).toBeFocused();
   await page.keyboard.press('Escape');
-  await expect(page.locator(':focus-visible')).toHaveAccessibleName('Options for F');
+  await expect(focused).toHaveAccessibleName('Options for F');
+  await expect(focused).toHaveCSS('outline-style', 'auto');
 });
 
 test('a sheet stays in sight when its room shrinks, as under a keyboard', async ({page}) => {

@@ -1,6 +1,8 @@
 /* Laid out as a View is. */
 button {
   position: relative;
+  /* Otherwise the pressed opacity would restack the button, and lay the page out. */
+  z-index: 0;
   display: flex;
   flex-direction: column;
   flex-shrink: 0;

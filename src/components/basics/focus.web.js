@@ -1,17 +1,19 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {afterPaint} from '~/common/afterPaint';
+import './focusRing.css';
 
 const TABBABLE = 'input, button:enabled, [tabindex="0"]';
 
+const setPointing = isOn => document.documentElement.toggleAttribute('data-pointing', isOn);
+window.addEventListener('keydown', () => setPointing(false), true);
+window.addEventListener('pointerdown', () => setPointing(true), true);
+
 let cancelMove;
-let usesKeys = false;
-window.addEventListener('keydown', () => (usesKeys = true), true);
-window.addEventListener('pointerdown', () => (usesKeys = false), true);
 
 // Focusing lays the page out, which costs least just after a frame has done so.
 export function moveFocus(element) {
   cancelMove?.();
-  cancelMove = afterPaint(() => element?.focus({preventScroll: true, focusVisible: usesKeys}));
+  cancelMove = afterPaint(() => element?.focus({preventScroll: true}));
 }
 
 export const focusField = field => moveFocus(field);
@@ -30,7 +32,7 @@ export function useModalFocus(onClose) {
     const place = stops.indexOf(document.activeElement);
     if (place >= 0 && place < stops.length - 1) return;
     event.preventDefault();
-    stops[0].focus();
+    stops[0]?.focus();
   });
   useEffect(() => {
     const opener = document.activeElement;

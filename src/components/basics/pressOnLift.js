@@ -1,4 +1,6 @@
 const SETTLING_MS = 150;
+// No control listens for these, but React would look for listeners on every tap.
+const UNHEARD = ['gotpointercapture', 'lostpointercapture', 'pointerout'];
 
 let lastScroll = -Infinity;
 // The control under a finger that has not moved.
@@ -19,10 +21,11 @@ function begin({target, touches, timeStamp}) {
 function lift(event) {
   const control = held;
   hold(null);
-  const endsTyping = document.activeElement.tagName === 'INPUT';
-  if (!control || endsTyping || !event.cancelable) return;
+  if (!control || !event.cancelable) return;
   event.preventDefault();
-  control.click();
+  if (document.activeElement.tagName === 'INPUT') document.activeElement.blur();
+  // React first renders what the end of the typing changed.
+  queueMicrotask(() => control.click());
 }
 
 // A device presses a control as the finger lifts. A browser first paints, and then acts out a mouse,
@@ -34,4 +37,7 @@ export function pressOnLift() {
   window.addEventListener('touchmove', () => hold(null), watching);
   window.addEventListener('touchcancel', () => hold(null), watching);
   window.addEventListener('touchend', lift);
+  for (const type of UNHEARD) {
+    window.addEventListener(type, event => held && event.stopPropagation(), watching);
+  }
 }
