@@ -1,5 +1,5 @@
 import {router} from 'expo-router';
-import {startTransition, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useTranslation} from '~/common/i18n';
 import {withProgress, withProgressAtFirst} from '~/common/progress';
@@ -33,9 +33,13 @@ import {usePlayback} from './usePlayback';
 export function useEditor(project) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {id, chords} = project;
-  const timeline = useMemo(() => buildTimeline(project), [project]);
-  const playback = usePlayback(timeline);
+  const {id, tonic, spellFlats, mode, chords, melody, tempo} = project;
+  // The tempo is left out of what is drawn, so that a new one engraves nothing.
+  const timeline = useMemo(
+    () => buildTimeline({tonic, spellFlats, mode, chords, melody}),
+    [tonic, spellFlats, mode, chords, melody],
+  );
+  const playback = usePlayback(useMemo(() => ({...timeline, tempo}), [timeline, tempo]));
   const audition = useAudition();
 
   // What lies over the page: null, or {name: 'palette' | 'duration' | 'setup' | 'rename', index?}.
@@ -51,8 +55,8 @@ export function useEditor(project) {
   const open = (name, index) => withProgressAtFirst(name, setSheet)({name, index});
   const openAt = (name, index) => {
     open(name, index);
-    // A new chord is chosen with the last one in sight. The sheet does not wait for that.
-    startTransition(() => setSpotlight({index: Math.min(index, chords.length - 1)}));
+    // A new chord is chosen with the last one in sight.
+    setSpotlight({index: Math.min(index, chords.length - 1)});
   };
   const ifRoom = action =>
     chords.length < MAX_CHORDS ? action() : showToast(t('editor.tooManyChords', {max: MAX_CHORDS}));

@@ -1,9 +1,10 @@
 import {router} from 'expo-router';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useTranslation} from '~/common/i18n';
 import {keyName} from '~/common/keyName';
 import {withProgress} from '~/common/progress';
+import {useAfterPaint} from '~/common/useAfterPaint';
 import {useLatestCallback} from '~/common/useLatestCallback';
 import {changeMelody, suggestKey} from '~/music/editing/melodyEdits';
 import {BAR_RANGE} from '~/music/limits';
@@ -24,7 +25,7 @@ export function useMelody(tune, edit) {
   const canUndo = useSelector(state => selectCanUndo(state, id));
   const canRedo = useSelector(state => selectCanRedo(state, id));
   // Only the sound needs the timeline, so a new note is drawn first.
-  const heard = useDeferredValue(tune);
+  const heard = useAfterPaint(tune);
   const playback = usePlayback(useMemo(() => buildTimeline(heard), [heard]));
 
   const [tuneNumber, setTuneNumber] = useState(0);

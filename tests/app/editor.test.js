@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, renderRouter, screen} from 'expo-router/testing-library';
 import {BackHandler} from 'react-native';
+import {player} from '~/services/audio/player';
 import {makeProject, storedLibrary} from '../fixtures/projects';
 import {openMenu, press, tileSymbols, wait} from './wholeApp';
 
@@ -42,6 +43,13 @@ test('a sheet hides the page from screen readers, and takes one press of Back', 
   await act(async () => expect(onBack()).toBe(true));
   expect(screen.queryByText('New chord')).toBeNull();
   expect(screen.getByRole('button', {name: 'Export'})).toBeOnTheScreen();
+  await wait(50);
   expect(remove).toHaveBeenCalled();
   listen.mockRestore();
+});
+
+test('a new tempo is heard', async () => {
+  fireEvent.changeText(screen.getByLabelText('Tempo'), '60');
+  await press('Play');
+  expect(player.heard().at(-1).duration).toBeCloseTo(4);
 });

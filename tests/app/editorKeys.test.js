@@ -12,7 +12,11 @@ jest.mock('~/services/audio/player', () => ({
 
 const COMMAND = Platform.OS === 'ios' ? {metaKey: true} : {ctrlKey: true};
 
-const type = (name, held) => act(async () => keyboard.press(name, held));
+async function type(name, held) {
+  await act(async () => keyboard.press(name, held));
+  await wait(50);
+}
+
 const tileCount = () => screen.queryAllByTestId('chord-tile').length;
 const isPlaying = () => screen.queryByRole('button', {name: 'Stop'}) !== null;
 

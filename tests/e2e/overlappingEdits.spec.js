@@ -1,5 +1,4 @@
-import {plainChords} from '../fixtures/projects';
-import {button, chooseFromMenu, expectTiles, gripOf, openSong, tiles} from './chordPages';
+import {button, chooseFromMenu, expectTiles, gripOf, openSong, radio, tiles} from './chordPages';
 import {expect, test} from './fixtures';
 import {touchDown} from './touch';
 
@@ -56,21 +55,56 @@ test('a tap on a tile whose chord has just gone does nothing', async ({page}) =>
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('under a busy melody, an edit shows progress until the staff has it', async ({page}) => {
-  const melody = Array.from({length: 128}, (_, index) => ({
-    pitch: 72,
-    startBeat: index / 2,
-    durationBeats: 0.5,
-  }));
-  await openSong(page, {chords: plainChords(16), melody});
-  const symbols = page.getByTestId('staff').getByText('Am');
-  await expect(symbols.first()).toBeVisible();
-  const showedProgress = await button(page, 'Clear').evaluate(async clear => {
+test('an edit is on the staff in the next frame, and the lane follows', async ({page}) => {
+  await openSong(page);
+  await expect(page.getByTestId('staff')).toHaveText('CAmFG');
+  const firstFrame = await button(page, 'Clear').evaluate(async clear => {
     clear.click();
-    await Promise.resolve();
-    return document.querySelector('[role=progressbar]') !== null;
+    await new Promise(requestAnimationFrame);
+    return {
+      staff: document.querySelector('[data-testid=staff]').textContent,
+      tiles: document.querySelectorAll('[data-testid=chord-tile]').length,
+    };
   });
-  expect(showedProgress).toBe(true);
-  await expect(page.getByRole('progressbar')).toBeHidden();
-  expect(await symbols.count()).toBe(0);
+  expect(firstFrame).toEqual({staff: '', tiles: 4});
+  await expect(tiles(page)).toHaveCount(0);
+});
+
+test('after edits within one frame, the lane and the controls show the last', async ({page}) => {
+  await openSong(page);
+  await button(page, /^Key:/).tap();
+  await radio(page, 'Dorian').waitFor();
+  await page.evaluate(async () => {
+    for (const tonic of ['E', 'F', 'D']) {
+      document.querySelector(`[role=radio][aria-label=${tonic}]`).click();
+      await Promise.resolve();
+    }
+  });
+  await expect(radio(page, 'D')).toBeChecked();
+  await button(page, 'Close').tap();
+  await expect(button(page, 'Key: D Ionian')).toBeVisible();
+  await expectTiles(page, 'D Bm G A');
+  await expect(page.getByTestId('staff')).toHaveText('DBmGA');
+});
+
+test('a dropped tile never shows in its old place', async ({page}) => {
+  await openSong(page);
+  const target = await gripOf(page, 1);
+  const {x} = await tiles(page).nth(1).boundingBox();
+  const finger = await touchDown(page, await gripOf(page, 0));
+  await finger.hold();
+  await finger.moveTo(target);
+  const dragged = await tiles(page).first().elementHandle();
+  await expect.poll(async () => (await dragged.boundingBox()).x).toBe(x);
+  await dragged.evaluate(tile => {
+    window.places = new Set();
+    requestAnimationFrame(function look() {
+      window.places.add(tile.getBoundingClientRect().x);
+      requestAnimationFrame(look);
+    });
+  });
+  await finger.lift();
+  await expectTiles(page, 'Am C F G');
+  await expect(tiles(page).nth(1)).toHaveCSS('opacity', '1');
+  expect(await page.evaluate(() => [...window.places])).toEqual([x]);
 });

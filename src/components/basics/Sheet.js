@@ -54,9 +54,10 @@ class Relay extends Component {
 function Content({title, detail, action, onClose, children}) {
   const {t} = useTranslation();
   const {gutter} = useScreenSize();
-  // The sheet starts to slide at once. Its body is drawn on the way.
-  const [hasBody, setHasBody] = useState(false);
-  useEffect(() => afterPaint(() => setHasBody(true)), []);
+  // The sheet starts to slide at once, and is filled on the way.
+  const [isFilled, setFilled] = useState(false);
+  useEffect(() => afterPaint(() => setFilled(true)), []);
+  if (!isFilled) return null;
   return (
     <>
       <Row style={{paddingHorizontal: gutter, paddingBottom: space.tight}}>
@@ -67,11 +68,9 @@ function Content({title, detail, action, onClose, children}) {
         <IconButton icon={faXmark} label={t('basics.close')} onPress={onClose} />
         {action}
       </Row>
-      {hasBody && (
-        <Slots body={children}>
-          <Scroller />
-        </Slots>
-      )}
+      <Slots body={children}>
+        <Scroller />
+      </Slots>
     </>
   );
 }

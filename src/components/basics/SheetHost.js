@@ -1,9 +1,10 @@
-import {createContext, useDeferredValue, useLayoutEffect, useState} from 'react';
+import {createContext, useLayoutEffect, useState} from 'react';
 import {View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {space} from '~/common/theme';
+import {useAfterPaint} from '~/common/useAfterPaint';
 import {useLatestCallback} from '~/common/useLatestCallback';
 import {useScreenSize} from '~/common/useScreenSize';
 import {coveredProps, useModalFocus} from './focus';
@@ -23,7 +24,7 @@ export function SheetHost({children}) {
   const [wanted, show] = useState(null);
   const isOpen = wanted !== null;
   // A closed sheet is hidden at once, and taken down after the page has shown what it did.
-  const lingering = useDeferredValue(wanted);
+  const lingering = useAfterPaint(wanted);
   const sheet = wanted ?? lingering;
   const screen = useScreenSize();
   const {top, bottom} = useSafeAreaInsets();

@@ -15,7 +15,6 @@ import {layOutLane, shiftDuringDrag, TILE_GAP, tileHeight} from './laneLayout';
 import {LaneTile} from './LaneTile';
 import {LiftedTile} from './LiftedTile';
 import {MelodyStrip, STRIP_HEIGHT} from './MelodyStrip';
-import {useLaneMusic} from './useLaneMusic';
 import {useLaneScroll} from './useLaneScroll';
 import {useTileDrag} from './useTileDrag';
 
@@ -25,8 +24,7 @@ export const useLaneHeight = project =>
 // `onPress` and `menuItemsOf` take a chord's id, and `onMove` also the places that it moves by.
 // A new `spotlight` ({index}) is scrolled into sight.
 export function ChordLane(props) {
-  const {project, timeline, spotlight} = useLaneMusic(props);
-  const {symbolStyle, selectedIndex, soundingIndex} = props;
+  const {project, timeline, spotlight, symbolStyle, selectedIndex, soundingIndex} = props;
   const {onPress, onMove, onAdd, menuItemsOf} = props;
   const {chords, melody} = project;
   const {t} = useTranslation();
@@ -69,7 +67,6 @@ export function ChordLane(props) {
           {...faceOf(index)}
           {...{left, width, shift, isLifted, scale, menuItemsOf}}
           onPress={press}
-          isInSight={left + shift < drawn.sightEnd}
           isSelected={index === selectedIndex}
           isSounding={index === soundingIndex}
         />

@@ -1,4 +1,4 @@
-import {memo, useCallback, useDeferredValue} from 'react';
+import {memo, useCallback} from 'react';
 import styled from 'styled-components/native';
 import {useTranslation} from '~/common/i18n';
 import {OverflowMenu} from '../basics/OverflowMenu';
@@ -11,22 +11,19 @@ const MAKING_ROOM = {transitionProperty: 'transform', transitionDuration: '140ms
 
 // `shift` is null except during a drag.
 export const LaneTile = memo(function LaneTile(props) {
-  const {id, left, width, shift, isLifted, isInSight, onPress, menuItemsOf, ...face} = props;
+  const {id, left, width, shift, isLifted, onPress, menuItemsOf, ...face} = props;
   const {t} = useTranslation();
   const press = useCallback(() => onPress(id), [id, onPress]);
   const getItems = useCallback(() => menuItemsOf(id), [id, menuItemsOf]);
-  // A tile that arrives beyond the edge does not hold up the edit that brought it.
-  const isDue = useDeferredValue(true, isInSight);
-  if (!isDue && !isInSight) return null;
   const place = {
     left,
     width: width - TILE_GAP,
     height: tileHeight(face.scale),
     opacity: isLifted ? 0.3 : 1,
-    transform: [{translateX: shift ?? 0}],
   };
+  const aside = shift !== null && [MAKING_ROOM, {transform: [{translateX: shift}]}];
   return (
-    <SlidingView testID="chord-tile" style={[PLACE, place, shift !== null && MAKING_ROOM]}>
+    <SlidingView testID="chord-tile" style={[PLACE, place, aside]}>
       <ChordTile {...face} width={place.width} onPress={press} />
       <Menu label={t('editor.chordMenu', {symbol: face.symbol})} getItems={getItems} />
     </SlidingView>

@@ -34,7 +34,7 @@ export function useLaneScroll(laneWidth) {
   // When the lane shrinks, its scroll event comes only after the next paint.
   const drawnOf = contentWidth => {
     const left = Math.min(step * STEP, Math.max(0, contentWidth - laneWidth));
-    return {from: left - STEP, sightEnd: left + laneWidth + STEP, to: left + laneWidth + 2 * STEP};
+    return {from: left - STEP, to: left + laneWidth + 2 * STEP};
   };
   return {scrollRef: view.ref, scroller, drawnOf};
 }

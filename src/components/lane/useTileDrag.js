@@ -55,8 +55,9 @@ export function useTileDrag({layout, laneWidth, scroller, onMove, onPress}) {
   const drop = useLatestCallback((_, completed) => {
     scrollLock.unlock();
     setTimeout(() => (isHeld.current = false));
-    setDrag(null);
+    // After a move, the tiles stay as they are until their new layout comes.
     if (completed && drag && targetOf(drag) !== drag.from) onMove(drag.from, targetOf(drag));
+    else setDrag(null);
   });
 
   const scrollOn = useLatestCallback(elapsedMs => {

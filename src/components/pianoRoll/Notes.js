@@ -5,7 +5,7 @@ import {BEATS_PER_BAR, SIXTEENTH} from '~/music/limits';
 import {GridLabel} from './Edges';
 import {boxOf, STEP_WIDTH} from './geometry';
 
-// Grouped by bar, so that an edit draws one bar's notes again and not the whole tune's.
+// Grouped by bar, so that an edit draws and lays out one bar's notes, and not the whole tune's.
 export function Notes({notes, draft, pitchNames}) {
   const byBar = [];
   for (const note of notes) (byBar[Math.floor(note.startBeat / BEATS_PER_BAR)] ??= []).push(note);
@@ -21,14 +21,18 @@ const isSameBar = (was, now) =>
   was.notes.every((note, index) => note === now.notes[index]);
 
 const Bar = memo(function Bar({notes, draft, pitchNames}) {
-  return notes.map(note => (
-    <Note
-      key={note.startBeat}
-      {...boxOf(note)}
-      name={note.durationBeats > SIXTEENTH ? pitchNames[note.pitch] : null}
-      isHeld={note === draft}
-    />
-  ));
+  return (
+    <Group>
+      {notes.map(note => (
+        <Note
+          key={note.startBeat}
+          {...boxOf(note)}
+          name={note.durationBeats > SIXTEENTH ? pitchNames[note.pitch] : null}
+          isHeld={note === draft}
+        />
+      ))}
+    </Group>
+  );
 }, isSameBar);
 
 const Note = memo(function Note({name, isHeld, ...box}) {
@@ -39,6 +43,10 @@ const Note = memo(function Note({name, isHeld, ...box}) {
     </Block>
   );
 });
+
+const Group = styled.View`
+  position: absolute;
+`;
 
 const Block = styled.View`
   position: absolute;

@@ -1,7 +1,8 @@
-import {memo, useDeferredValue, useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
 import {useTranslation} from '~/common/i18n';
+import {useAfterPaint} from '~/common/useAfterPaint';
 import {useChordInSight} from '~/common/useChordInSight';
 import {drawSystem} from '~/music/notation/drawSystem';
 import {extentOf, layOutPage, systemsBetween, systemTop} from '~/music/notation/layOutPage';
@@ -10,7 +11,6 @@ import {chordSymbol} from '~/music/theory/describe';
 import {Slot, Slots} from '../basics/Slots';
 import {Highlight} from './Highlight';
 import {System} from './System';
-import {useStaffMusic} from './useStaffMusic';
 import {SCROLL_STEP, useViewport} from './useViewport';
 
 // Below this, the staff is hidden or still being measured.
@@ -31,12 +31,11 @@ function systemsInSight(page, offset, height) {
 // A timeline as engraved music, filling its parent. The indexes are of the timeline's chords.
 // A new `spotlight` ({index}) is scrolled into sight.
 export const Staff = memo(function Staff(props) {
-  const {symbolStyle, selectedIndex, soundingIndex} = props;
-  const {timeline, spotlight} = useStaffMusic(props);
+  const {timeline, symbolStyle, selectedIndex, soundingIndex, spotlight} = props;
   const {t} = useTranslation();
   const {width, height, offset, reveal, scrollProps} = useViewport();
   // What a screen reader says can wait until the notes are painted.
-  const described = useDeferredValue(timeline);
+  const described = useAfterPaint(timeline);
   const label = useMemo(() => describe(t, described, symbolStyle), [t, described, symbolStyle]);
   const score = useMemo(() => measureScore(timeline, symbolStyle), [timeline, symbolStyle]);
   const page = useMemo(

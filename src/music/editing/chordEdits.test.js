@@ -125,3 +125,11 @@ test('warnings follow edits to the chords and the tune', () => {
   expect(warned(moveChord(project, 2, 3))).toEqual([false, false, true, true]);
   expect(warned({melody: tuneOf([74])})).toEqual([true, false, false, false]);
 });
+
+test('a new tempo leaves the very same chords, so nothing is drawn again', () => {
+  check(anyProject, project => {
+    const faster = reviseProject(project, {tempo: project.tempo + 1});
+    expect(faster.tempo).toBe(project.tempo + 1);
+    expect(faster.chords).toBe(project.chords);
+  });
+});

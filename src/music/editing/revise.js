@@ -4,6 +4,8 @@ import {isSameChord} from '../theory/qualities.js';
 import {endBeat} from '../time.js';
 import {chooseNotes} from '../voicing/voiceChords.js';
 
+const WHAT_SHAPES_CHORDS = ['chords', 'melody', 'voicing', 'tonic', 'spellFlats', 'mode'];
+
 const isSameSpan = (a, b) => a.startBeat === b.startBeat && a.durationBeats === b.durationBeats;
 
 function firstChangedBeat(before, after) {
@@ -49,6 +51,7 @@ function placeChords(project) {
 // but the voicings before the first changed chord stay.
 export function reviseProject(project, changes) {
   const revised = {...project, ...changes};
+  if (WHAT_SHAPES_CHORDS.every(field => revised[field] === project[field])) return revised;
   const chords = placeChords(revised);
   const keep = countUntouched(project, revised, chords);
   for (let index = 0; index < keep; index++) {

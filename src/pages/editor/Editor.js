@@ -1,8 +1,10 @@
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from '~/common/i18n';
 import {sizes, space} from '~/common/theme';
+import {useIsUnpainted} from '~/common/useAfterPaint';
 import {useLatestCallback} from '~/common/useLatestCallback';
 import {useScreenSize} from '~/common/useScreenSize';
+import {Held} from '~/components/basics/Held';
 import {Slots} from '~/components/basics/Slots';
 import {Caption} from '~/components/basics/Text';
 import {ChordLane, useLaneHeight} from '~/components/lane/ChordLane';
@@ -48,28 +50,38 @@ function ProjectEditor({project}) {
   const isCramped = height - laneBottom - BAR_HEIGHT * textScale < SHORTEST_STAFF;
   const clearTop = Math.min(laneBottom, height - SHORTEST_SHEET);
 
+  // An edit is painted first on the staff, and a new sheet first of all. The rest follows a frame
+  // later.
+  const isEngraving = useIsUnpainted(timeline);
+  const isOpening = useIsUnpainted(sheet) && sheet !== null;
+  const later = part => <Held isHeld={isEngraving || isOpening}>{part}</Held>;
+
   return (
     <Slots
-      header={
+      header={later(
         <HeaderActions
           {...{actions, canUndo, canRedo}}
           isEmpty={chords.length === 0}
           hasMelody={project.kind === 'harmonization'}
-        />
-      }
-      lane={
+        />,
+      )}
+      lane={later(
         <ChordLane
           {...{project, timeline, symbolStyle, menuItemsOf, ...marks}}
           onPress={actions.openChord}
           onMove={actions.move}
           onAdd={actions.addChord}
-        />
-      }
+        />,
+      )}
       legend={chords.some(chord => chord.warning) && <Caption>{t('editor.warningLegend')}</Caption>}
-      staff={<Staff {...{timeline, symbolStyle, ...marks}} />}
-      bar={<EditorBar {...{project, editor, hasSoundControls}} />}>
+      staff={
+        <Held isHeld={isOpening}>
+          <Staff {...{timeline, symbolStyle, ...marks}} />
+        </Held>
+      }
+      bar={later(<EditorBar {...{project, editor, hasSoundControls}} />)}>
       <EditorFrame title={project.name} isCramped={isCramped} />
-      {sheet && <EditorSheets {...{project, editor, clearTop, hasSoundControls}} />}
+      {sheet && later(<EditorSheets {...{project, editor, clearTop, hasSoundControls}} />)}
     </Slots>
   );
 }

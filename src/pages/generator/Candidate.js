@@ -1,8 +1,8 @@
-import {useDeferredValue} from 'react';
 import styled from 'styled-components/native';
 import {useTranslation} from '~/common/i18n';
 import {keyName} from '~/common/keyName';
 import {colors, radii, space} from '~/common/theme';
+import {useAfterPaint} from '~/common/useAfterPaint';
 import {useAnnouncement} from '~/common/useAnnouncement';
 import {useScreenSize} from '~/common/useScreenSize';
 import {Fill, Row, WrappingRow} from '~/components/basics/Layout';
@@ -19,7 +19,7 @@ export function Candidate({generator, width}) {
   const position = t('generator.position', {rank: set.cursor + 1, total: set.candidates.length});
   useAnnouncement(isStale ? t('generator.stale') : position);
   // A new candidate's tiles show first, and its staff a moment later.
-  const engraved = useDeferredValue(timeline);
+  const engraved = useAfterPaint(timeline);
   const {isPhone} = useScreenSize();
   const stale = isStale && <Stale role="status">{t('generator.stale')}</Stale>;
   return (
