@@ -41,6 +41,7 @@ function watch([selector, eventType]) {
     for (let answer; ;) {
       await nextPaint();
       const elapsed = performance.now() - timeStamp;
+      if (elapsed > 20000) throw new Error(`A tap left this as it was: ${selector}`);
       const results = inSight(selector);
       const isBusy = inSight('[role=progressbar]').length > 0;
       const isDone = !isBusy && (results.length !== before.results || results.some(hasChanged));
