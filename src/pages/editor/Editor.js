@@ -50,8 +50,7 @@ function ProjectEditor({project}) {
   const isCramped = height - laneBottom - BAR_HEIGHT * textScale < SHORTEST_STAFF;
   const clearTop = Math.min(laneBottom, height - SHORTEST_SHEET);
 
-  // An edit is painted first on the staff, and a new sheet first of all. The rest follows a frame
-  // later.
+  // A tap's first frame has only the edited staff or the new sheet. The rest follows in the next.
   const isEngraving = useIsUnpainted(timeline);
   const isOpening = useIsUnpainted(sheet) && sheet !== null;
   const later = part => <Held isHeld={isEngraving || isOpening}>{part}</Held>;
