@@ -1,7 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {touchDown} from '../../tests/e2e/touch';
-import {medianMs, percentile} from '../support/measure.mjs';
-import {SIXTEENTHS} from '../support/samples.mjs';
+import {percentile} from '../support/measure.mjs';
 
 // How long the finger rests on the glass, and the pause after it lifts.
 const REST_MS = Number(process.env.REST_MS ?? 60);
@@ -100,17 +99,12 @@ async function measureSlowdown(browser) {
   return slowdown;
 }
 
-// A fixed job outside the page, in microseconds. Other work on a shared host slows it as it slows a
-// tap, while the sums above hardly feel it.
-const timeYardstick = () => 1000 * medianMs(() => JSON.parse(JSON.stringify(SIXTEENTHS)));
-
 const summary = times =>
   [0.5, 0.95, 1].map(share => percentile(times, share).toFixed(0).padStart(5)).join(' /');
 
 // Collects times by name. A target is a selector or a point.
 export function stopwatch(page, title) {
   const times = new Map();
-  const yardsticks = [];
   const add = (name, result, answer = result) =>
     times.set(name, [...(times.get(name) ?? []), {result, answer}]);
 
@@ -121,7 +115,6 @@ export function stopwatch(page, title) {
     await sleep(PAUSE_MS);
     const {result, answer} = await page.evaluate(() => window.tapTimes);
     add(name, result, answer);
-    yardsticks.push(timeYardstick());
   }
 
   // `touch` puts a finger down, and gives it.
@@ -148,7 +141,6 @@ export function stopwatch(page, title) {
 
   function print(heading) {
     console.log(`\n${heading}: median / 95th percentile / slowest, in ms`);
-    console.log(`  ${'yardstick, in µs'.padEnd(18)}${summary(yardsticks)}`);
     for (const [name, all] of times) {
       const showsProgress = all.some(({result, answer}) => answer < result);
       const progress = showsProgress
