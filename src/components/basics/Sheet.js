@@ -1,11 +1,11 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {Component, memo, use, useEffect, useId, useLayoutEffect, useState} from 'react';
+import {Component, memo, use, useId, useLayoutEffect, useState} from 'react';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import {afterPaint} from '~/common/afterPaint';
 import {useTranslation} from '~/common/i18n';
 import {colors, fontSizes, space} from '~/common/theme';
+import {useAfterPaint} from '~/common/useAfterPaint';
 import {useScreenSize} from '~/common/useScreenSize';
 import {IconButton} from './IconButton';
 import {Row, WrappingRow} from './Layout';
@@ -55,8 +55,7 @@ function Content({title, detail, action, onClose, children}) {
   const {t} = useTranslation();
   const {gutter} = useScreenSize();
   // The sheet starts to slide at once, and is filled on the way.
-  const [isFilled, setFilled] = useState(false);
-  useEffect(() => afterPaint(() => setFilled(true)), []);
+  const isFilled = useAfterPaint(true, false);
   if (!isFilled) return null;
   return (
     <>
